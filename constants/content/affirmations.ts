@@ -61,7 +61,7 @@ export const LIBRARY: readonly LibraryAffirmation[] = [
     "strength-09": "There is room for tears in my kind of strong.",
     "strength-10": "I take up all the space I need.",
     "strength-11": "My roots go a long way down.",
-    "strength-12": "Doubt can come along. I set the pace.",
+    "strength-12": "Even while I doubt it, I am carrying on.",
     "strength-13": "There is an ember in me, and I give it air.",
   }),
   ...themed("surge", {
@@ -107,7 +107,7 @@ export const LIBRARY: readonly LibraryAffirmation[] = [
     "baby-10": "I can be new at this and still be your mother.",
     "baby-11": "At night I curl around you like the moon.",
     "baby-12": "There are names I call you that only we know.",
-    "baby-13": "Of all the songs I know, I hum you my favourite.",
+    "baby-13": "You and I share everything, even my toast.",
   }),
   ...themed("support", {
     "support-01": "I can ask for help before I am sure I need it.",
