@@ -1,0 +1,25 @@
+// A half-hour offset shows up any duration that is formatted as a date.
+process.env.TZ = "Asia/Kolkata";
+
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: "react-native-worklets/jest/resolver",
+  testMatch: ["<rootDir>/test/screens/**/*.test.tsx"],
+  moduleNameMapper,
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "node",
+      testMatch: ["<rootDir>/test/**/*.test.ts"],
+      moduleNameMapper,
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};
