@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { Text } from "@/components/Text";
+import { SPACE } from "@/constants/theme";
+import { usePalette } from "@/lib/hooks/useTheme";
+import { counted } from "@/lib/rules/durations";
+import { type Wave, wavesBetween } from "@/lib/rules/labour/rhythm";
+import type { Surge } from "@/lib/rules/labour/session";
+
+const WIDTH = 3600;
+const HEIGHT = 40;
+
+function outline({ centre, width, height }: Wave): string {
+  const half = width * WIDTH;
+  const slope = (rise: number): string => `c${half / 2} 0 ${half / 2} ${rise} ${half} ${rise}`;
+  return `M${centre * WIDTH - half} ${HEIGHT}${slope(-height * HEIGHT)}${slope(height * HEIGHT)}z`;
+}
+
+export type Edge = { at: number; label: string };
+
+/** Surges as waves: placed by time, as wide as they lasted, and as high as they felt. */
+export function Rhythm({
+  surges,
+  from,
+  to,
+}: {
+  surges: readonly Surge[];
+  from: Edge;
+  to: Edge;
+}): ReactElement {
+  const { wave } = usePalette();
+  const waves = wavesBetween(surges, from.at, to.at);
+  const span = `from ${from.label} to ${to.label}`.toLowerCase();
+  return (
+    <View
+      role="img"
+      accessible
+      aria-label={`A picture of ${counted(waves.length, "surge")} timed ${span}`}
+    >
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        <Path d={`M0 ${HEIGHT}h${WIDTH}v-1H0z`} fill={wave} fillOpacity={0.4} />
+        {waves.length > 0 && <Path d={waves.map(outline).join("")} fill={wave} fillOpacity={0.8} />}
+      </Svg>
+      <View style={styles.edges}>
+        {[from, to].map(({ label }, index) => (
+          <Text key={index} variant="caption" colour="quiet" style={styles.edge}>
+            {label}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  edges: { flexDirection: "row", justifyContent: "space-between", gap: SPACE.lg, paddingTop: 2 },
+  edge: { flexShrink: 1 },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { useCover } from "@/components/cover";
+import { Sheet } from "@/components/Sheet";
+import { useStore } from "@/lib/hooks/useStore";
+import { type LabourSession, timingUntil } from "@/lib/rules/labour/session";
+
+import { MomentStepper } from "./MomentStepper";
+
+export function BirthTimeSheet({ session }: { session: LabourSession }): ReactElement {
+  const { editing } = useStore();
+  const { dismiss } = useCover();
+  return (
+    <Sheet title="Time of birth" subtitle="Few people reach for a phone at that moment.">
+      <MomentStepper
+        label="Born at"
+        at={timingUntil(session)}
+        onChange={(at) => editing.setBirthTime(session, at)}
+      />
+      <Button label="Done" onPress={dismiss} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { usePart, usePref, useStore } from "@/lib/hooks/useStore";
+import { usePalette } from "@/lib/hooks/useTheme";
+
+import { Home } from "./Home";
+import type { Routes } from "./routes";
+import { AffirmationEditorScreen } from "../affirmations/AffirmationEditorScreen";
+import { AffirmationScreen } from "../affirmations/AffirmationScreen";
+import { BreathingSessionScreen } from "../breathe/BreathingSessionScreen";
+import { PracticeHistoryScreen } from "../breathe/PracticeHistoryScreen";
+import { ArticleScreen } from "../foundation/ArticleScreen";
+import { PelvicSessionScreen } from "../foundation/PelvicSessionScreen";
+import { PastSessionScreen } from "../labour/past/PastSessionScreen";
+import { PastSessionsScreen } from "../labour/past/PastSessionsScreen";
+import { AboveSurgeBar } from "../labour/SurgeBar";
+import { OnboardingScreen } from "../onboarding/OnboardingScreen";
+import { PaywallScreen } from "../paywall/PaywallScreen";
+import { AboutScreen } from "../settings/AboutScreen";
+import { SettingsScreen } from "../settings/SettingsScreen";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** Any sign of earlier use counts, so that lost preferences never put onboarding in her way. */
+function useFirstLaunch(): boolean {
+  const { sessions$, unreadable$ } = useStore();
+  const onboarded = usePref("onboarded");
+  const hasSessions = usePart(sessions$, (sessions) => sessions.length > 0);
+  const hasUnreadable = usePart(unreadable$, (names) => names.length > 0);
+  return !onboarded && !hasSessions && !hasUnreadable;
+}
+
+/** With Metro's inline requires, `getComponent` loads a screen's code only when it first opens. */
+export function Navigation(): ReactElement {
+  const { isNight, ground } = usePalette();
+  const firstLaunch = useFirstLaunch();
+  const colors = { ...DefaultTheme.colors, background: ground, card: ground };
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, dark: isNight, colors }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {firstLaunch ? (
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+        ) : (
+          <>
+            <Stack.Screen name="Home" component={Home} />
+            <Stack.Screen name="AffirmationEditor" getComponent={() => AffirmationEditorScreen} />
+            <Stack.Group screenLayout={({ children }) => <AboveSurgeBar>{children}</AboveSurgeBar>}>
+              <Stack.Screen name="BreathingSession" getComponent={() => BreathingSessionScreen} />
+              <Stack.Screen name="PracticeHistory" getComponent={() => PracticeHistoryScreen} />
+              <Stack.Screen name="Affirmation" getComponent={() => AffirmationScreen} />
+              <Stack.Screen name="PelvicSession" getComponent={() => PelvicSessionScreen} />
+              <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
+              <Stack.Screen name="PastSessions" getComponent={() => PastSessionsScreen} />
+              <Stack.Screen name="PastSession" getComponent={() => PastSessionScreen} />
+              <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+              <Stack.Screen name="About" getComponent={() => AboutScreen} />
+              <Stack.Screen
+                name="Paywall"
+                getComponent={() => PaywallScreen}
+                options={{ animation: "slide_from_bottom" }}
+              />
+            </Stack.Group>
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
