@@ -9,6 +9,7 @@ import { BrowserDatePicker } from "./BrowserDatePicker";
 import { browserSecureStorage } from "./secureStorage";
 import { applyDataOptions } from "./seed";
 import { SharedText } from "./SharedText";
+import { suppressVibrationUntilUserGesture } from "./vibration";
 
 const DATA_OPTIONS = ["access", "surges", "sample", "large"];
 
@@ -25,6 +26,7 @@ export async function startInBrowser(): Promise<void> {
     history.replaceState(null, "", address);
   }
 
+  suppressVibrationUntilUserGesture();
   registerRootComponent((): ReactElement => (
     <Root
       billing={billing}

@@ -1,0 +1,7 @@
+/** Chromium logs an error for `vibrate` before any user gesture, as after a reload mid-surge. */
+export function suppressVibrationUntilUserGesture(): void {
+  const vibrate = navigator.vibrate?.bind(navigator);
+  if (!vibrate) return;
+  navigator.vibrate = (pattern: VibratePattern) =>
+    navigator.userActivation.hasBeenActive && vibrate(pattern);
+}
