@@ -2,6 +2,8 @@
 export function suppressVibrationUntilUserGesture(): void {
   const vibrate = navigator.vibrate?.bind(navigator);
   if (!vibrate) return;
-  navigator.vibrate = (pattern: VibratePattern) =>
-    navigator.userActivation.hasBeenActive && vibrate(pattern);
+  Object.assign(navigator, {
+    vibrate: (pattern: VibratePattern) =>
+      navigator.userActivation.hasBeenActive && vibrate(pattern),
+  });
 }
