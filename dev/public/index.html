@@ -24,6 +24,14 @@
       #root {
         display: flex;
       }
+      /*
+       * On a phone, a covered screen keeps its layout. The web navigator sets `display: none`,
+       * under which FlashList measures every row as 0 high.
+       */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script>
       // Stands in for the splash: the page takes her colours before the app has loaded.

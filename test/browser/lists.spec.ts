@@ -1,0 +1,22 @@
+import { expect, test } from "./support/fixtures";
+
+test("a list keeps its layout and scroll offset while another screen covers it", async ({ app }) => {
+  await app.launch("access=full");
+  await app.selectTab("Foundation");
+  const articleCard = app.getButton(/^When to call/);
+  await articleCard.scrollIntoViewIfNeeded();
+  const boundsBefore = await articleCard.boundingBox();
+
+  await app.tapButtons(/^When to call/, "Back");
+
+  expect(await articleCard.boundingBox()).toEqual(boundsBefore);
+});
+
+test("a log of 3,000 surges mounts only the rows near the viewport", async ({ app }) => {
+  await app.launch("access=full&surges=3000");
+
+  await app.tapButtons("Settings", "Back");
+
+  await expect(app.getByTestId("surge-row").first()).toBeVisible();
+  expect(await app.getByTestId("surge-row").count()).toBeLessThan(30);
+});
