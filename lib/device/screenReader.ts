@@ -9,9 +9,16 @@ export function announce(sentence: string): void {
   }
 }
 
-/** Moves both the keyboard's focus and the screen reader's. */
+// Fabric sends accessibility events at once but mounts views after the JavaScript task ends, so an
+// event sent from an effect can target a view that is not mounted yet, or is still hidden.
+const MOUNT_DELAY_MS = 100;
+
+/** Moves keyboard focus and screen reader focus to `view`. */
 export function moveFocus(view: View | null | undefined): void {
   if (!view) return;
   view.focus();
-  if (Platform.OS !== "web") AccessibilityInfo.sendAccessibilityEvent(view, "focus");
+  if (Platform.OS === "web") return;
+  setTimeout(() => {
+    if (view.isConnected) AccessibilityInfo.sendAccessibilityEvent(view, "focus");
+  }, MOUNT_DELAY_MS);
 }
