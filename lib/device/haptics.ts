@@ -2,6 +2,8 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
 import type { Cue } from "@/lib/rules/cues";
 
+import { quietly } from "./quietly";
+
 const { Soft, Light, Medium, Heavy, Rigid } = ImpactFeedbackStyle;
 
 // Strengths alone are hard to tell apart, so cues that meet also differ in their number of pulses.
@@ -20,9 +22,17 @@ const PULSES: Record<Cue, readonly ImpactFeedbackStyle[]> = {
 
 const PULSE_GAP_MS = 140;
 
-export async function buzz(cue: Cue): Promise<void> {
-  for (const [index, strength] of PULSES[cue].entries()) {
-    if (index > 0) await new Promise((resolve) => setTimeout(resolve, PULSE_GAP_MS));
-    await impactAsync(strength);
+/** Starts the pulse pattern for `cue`. Returns a function that cancels the remaining pulses. */
+export function playHapticPattern(cue: Cue): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function playPulse(index: number): void {
+    void quietly(() => impactAsync(PULSES[cue][index]));
+    if (index + 1 < PULSES[cue].length) {
+      timer = setTimeout(() => playPulse(index + 1), PULSE_GAP_MS);
+    }
   }
+
+  playPulse(0);
+  return () => clearTimeout(timer);
 }

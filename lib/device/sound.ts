@@ -1,4 +1,4 @@
-import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
 import exhale4 from "@/assets/sounds/exhale-4.wav";
 import exhale6 from "@/assets/sounds/exhale-6.wav";
@@ -13,8 +13,13 @@ import surgeEnd from "@/assets/sounds/surge-end.wav";
 import surgeStart from "@/assets/sounds/surge-start.wav";
 import type { Cue } from "@/lib/rules/cues";
 
-/** Gives the player for a cue. `seconds` picks the exhale that is as long as its phase. */
-export type SoundPlayers = (cue: Cue, seconds?: number) => Promise<AudioPlayer>;
+import { isForeground, onForegroundChange } from "./foreground";
+import { quietly } from "./quietly";
+
+export type Sound = { seekTo(seconds: number): Promise<void>; play(): void; stop(): void };
+
+/** Returns the cached sound for `cue`. `phaseSeconds` selects the exhale of that duration. */
+type SoundLoader = (cue: Cue, phaseSeconds?: number) => Promise<Sound>;
 
 const SOUNDS: Record<Cue, number> = {
   inhale,
@@ -31,18 +36,41 @@ const SOUNDS: Record<Cue, number> = {
 
 const LONGER_EXHALES: Partial<Record<number, number>> = { 6: exhale6, 8: exhale8 };
 
-export function createSoundPlayers(): SoundPlayers {
-  const players = new Map<number, AudioPlayer>();
-  return async (cue, seconds = 0) => {
-    // Without this, a cue would stop her own music and the silent switch would mute it.
-    if (players.size === 0) {
+// The default on iOS is unlimited, which lets a seek end at any position.
+const SEEK_TOLERANCE_MS = 0;
+
+/** The player and its AppState listener last for the lifetime of the app. */
+function createSound(source: number): Sound {
+  // By default iOS deactivates the audio session when one cue ends, just as the next begins.
+  const player = createAudioPlayer(source, { keepAudioSessionActive: true });
+  const sound: Sound = {
+    seekTo: (seconds) => player.seekTo(seconds, SEEK_TOLERANCE_MS, SEEK_TOLERANCE_MS),
+    play() {
+      player.muted = false;
+      player.play();
+    },
+    stop() {
+      // On foregrounding, expo-audio resumes any player that it suspended, even after `pause()`.
+      player.muted = true;
+      player.pause();
+    },
+  };
+  onForegroundChange(() => {
+    if (!isForeground()) void quietly(sound.stop);
+  });
+  return sound;
+}
+
+export function createSoundLoader(): SoundLoader {
+  const soundsBySource = new Map<number, Sound>();
+  return async (cue, phaseSeconds = 0) => {
+    // The default mode interrupts other apps' audio and is muted by the silent switch.
+    if (soundsBySource.size === 0) {
       await setAudioModeAsync({ interruptionMode: "mixWithOthers", playsInSilentMode: true });
     }
-    const source = (cue === "exhale" && LONGER_EXHALES[seconds]) || SOUNDS[cue];
-    // iOS would otherwise close the audio session as one cue ends, just as the next begins.
-    const player =
-      players.get(source) ?? createAudioPlayer(source, { keepAudioSessionActive: true });
-    players.set(source, player);
-    return player;
+    const source = (cue === "exhale" && LONGER_EXHALES[phaseSeconds]) || SOUNDS[cue];
+    const sound = soundsBySource.get(source) ?? createSound(source);
+    soundsBySource.set(source, sound);
+    return sound;
   };
 }

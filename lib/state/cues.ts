@@ -1,7 +1,7 @@
 import type { Clock } from "@/lib/device/clock";
-import { buzz } from "@/lib/device/haptics";
+import { playHapticPattern } from "@/lib/device/haptics";
 import { quietly } from "@/lib/device/quietly";
-import { createSoundPlayers } from "@/lib/device/sound";
+import { createSoundLoader, type Sound } from "@/lib/device/sound";
 import { type Cue, isSwell, type Signal, TOO_LATE_MS } from "@/lib/rules/cues";
 import { SECOND } from "@/lib/rules/durations";
 import type { Phase } from "@/lib/rules/timeline";
@@ -9,59 +9,72 @@ import type { Phase } from "@/lib/rules/timeline";
 import type { Prefs } from "./storage/format";
 import type { Value } from "./value";
 
-/** The one place that decides what she hears and feels. */
+/** Decides from the preferences which sounds and haptics play. */
 export type Cues = {
   signal(signal: Signal): void;
-  /** Guides her through a phase, until the function that it returns is called. */
+  /** Plays the cues for `phase`, which began at `beganAt`. Returns a function that stops them. */
   follow(phase: Phase, beganAt: number): () => void;
 };
 
-export function createCues(prefs$: Value<Prefs>, clock: Clock): Cues {
-  const playerFor = createSoundPlayers();
-  let lastBuzzAt = -Infinity;
+type StopPlayback = () => void;
 
-  function touch(cue: Cue, dueAt: number): void {
-    const now = clock.now();
-    // A surge's first inhale falls on its start, and two patterns at once feel like neither.
-    const crowded = Math.abs(now - lastBuzzAt) < TOO_LATE_MS && isSwell(cue);
-    if (!prefs$.get().hapticsOn || now - dueAt > TOO_LATE_MS || crowded) return;
-    lastBuzzAt = now;
-    void quietly(() => buzz(cue));
+export function createCues(prefs$: Value<Prefs>, clock: Clock): Cues {
+  const loadSound = createSoundLoader();
+  let lastHapticAt = -Infinity;
+  let stopLastHaptic: StopPlayback | undefined;
+
+  function isOverdue(dueAt: number): boolean {
+    return clock.now() - dueAt > TOO_LATE_MS;
   }
 
-  function sound(cue: Cue, dueAt: number, seconds?: number): () => void {
-    let wanted = prefs$.get().soundOn;
-    let silence: (() => void) | undefined;
+  function playHaptic(cue: Cue, dueAt: number): StopPlayback | undefined {
+    // A surge's first inhale coincides with "surgeStart", which takes priority.
+    const overlapsSignal = isSwell(cue) && Math.abs(clock.now() - lastHapticAt) < TOO_LATE_MS;
+    if (!prefs$.get().hapticsOn || isOverdue(dueAt) || overlapsSignal) return undefined;
+    stopLastHaptic?.();
+    lastHapticAt = clock.now();
+    stopLastHaptic = playHapticPattern(cue);
+    return stopLastHaptic;
+  }
+
+  /** A swell starts at its offset from `dueAt`; any other cue is dropped once overdue. */
+  function playSound(cue: Cue, dueAt: number, phaseSeconds?: number): StopPlayback | undefined {
+    if (!prefs$.get().soundOn) return undefined;
+    let isCancelled = false;
+    let playingSound: Sound | undefined;
     void quietly(async () => {
-      if (!wanted) return;
-      const player = await playerFor(cue, seconds);
-      await player.seekTo(isSwell(cue) ? Math.max(0, clock.now() - dueAt) / SECOND : 0);
-      if (!wanted || (!isSwell(cue) && clock.now() - dueAt > TOO_LATE_MS)) return;
-      silence = () => player.pause();
-      player.play();
+      const sound = await loadSound(cue, phaseSeconds);
+      await sound.seekTo(isSwell(cue) ? Math.max(0, clock.now() - dueAt) / SECOND : 0);
+      if (isCancelled || (!isSwell(cue) && isOverdue(dueAt))) return;
+      playingSound = sound;
+      sound.play();
     });
     return () => {
-      wanted = false;
-      if (silence) void quietly(silence);
+      isCancelled = true;
+      void quietly(() => playingSound?.stop());
     };
   }
 
   return {
     signal(signal) {
-      touch(signal, clock.now());
-      sound(signal, clock.now());
+      playHaptic(signal, clock.now());
+      playSound(signal, clock.now());
     },
     follow({ kind, seconds }, beganAt) {
-      touch(kind, beganAt);
-      let stopSound = sound(kind, beganAt, seconds);
-      // The sound switch takes effect mid-breath.
-      const stopWatching = prefs$.onChange(() => {
-        stopSound();
-        stopSound = sound(kind, beganAt, seconds);
+      const stopHaptic = playHaptic(kind, beganAt);
+      let stopSound = playSound(kind, beganAt, seconds);
+      let wasSoundOn = prefs$.get().soundOn;
+      // `soundOn` takes effect mid-phase. Other preferences must not restart the sound.
+      const unsubscribe = prefs$.onChange(({ soundOn }) => {
+        if (soundOn === wasSoundOn) return;
+        wasSoundOn = soundOn;
+        stopSound?.();
+        stopSound = playSound(kind, beganAt, seconds);
       });
       return () => {
-        stopWatching();
-        stopSound();
+        unsubscribe();
+        stopHaptic?.();
+        stopSound?.();
       };
     },
   };
