@@ -1,21 +1,18 @@
 import { useEffect, useState } from "react";
-import { Keyboard, type KeyboardEventName } from "react-native";
+import { Keyboard, Platform } from "react-native";
 
-// iOS gives notice, so that the layout can move with the keyboard; Android only reports afterwards.
-const EVENTS: KeyboardEventName[] = [
-  "keyboardWillShow",
-  "keyboardDidShow",
-  "keyboardWillHide",
-  "keyboardDidHide",
-];
+// The same events as KeyboardAvoidingView, so that the two never disagree mid-animation.
+const SHOW_EVENT = Platform.OS === "ios" ? "keyboardWillShow" : "keyboardDidShow";
+const HIDE_EVENT = Platform.OS === "ios" ? "keyboardWillHide" : "keyboardDidHide";
 
 export function useKeyboardOpen(): boolean {
-  const [open, setOpen] = useState(() => Keyboard.isVisible());
+  const [isOpen, setIsOpen] = useState(() => Keyboard.isVisible());
   useEffect(() => {
-    const listeners = EVENTS.map((event) =>
-      Keyboard.addListener(event, () => setOpen(event.endsWith("Show"))),
-    );
-    return () => listeners.forEach((listener) => listener.remove());
+    const subscriptions = [
+      Keyboard.addListener(SHOW_EVENT, () => setIsOpen(true)),
+      Keyboard.addListener(HIDE_EVENT, () => setIsOpen(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
-  return open;
+  return isOpen;
 }
