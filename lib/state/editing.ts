@@ -69,7 +69,9 @@ export function createEditing(sessions$: Value<LabourSession[]>, clock: Clock): 
     },
     deleteSurge({ id, sessionId }) {
       const earlier = find(sessionId);
-      if (!earlier) return;
+      const stored = earlier?.surges.find((surge) => surge.id === id);
+      // A repeated call must not replace the pending undo, and an undo must not reopen a surge.
+      if (!earlier || stored?.endAt === undefined) return;
       change(sessionId, (session) => corrections.removeSurge(session, id));
       offerUndo("Surge", sessionId, (session) => corrections.restoreSurge(session, earlier, id));
     },
@@ -82,7 +84,9 @@ export function createEditing(sessions$: Value<LabourSession[]>, clock: Clock): 
     setBirthTime(session, at) {
       const checked = corrections.checkBirthTime(session, at, wall());
       if (!checked.ok) return checked.reason;
-      change(session.id, (current) => ({ ...current, endedAt: at }));
+      change(session.id, (current) =>
+        rules.isActive(current) ? current : { ...current, endedAt: at },
+      );
       return undefined;
     },
     putAwayClosingCard: ({ id }) =>

@@ -6,105 +6,114 @@ import type { LabourSession } from "@/lib/rules/labour/session";
 import type { PracticeLog } from "@/lib/rules/practice";
 
 import { newId } from "./ids";
-import { documentName } from "./storage/documents";
+import { type DocumentStore, openDocumentStore } from "./storage/documentStore";
 import { type Prefs, sessionSchema } from "./storage/format";
-import { openShelf, type Shelf } from "./storage/shelf";
+import { getDocumentName } from "./storage/keys";
 import { AFFIRMATIONS, PRACTICE, PREFS, type Single } from "./storage/singles";
 import { createValue, type Value } from "./value";
 
-/** Everything that she has stored. Setting an observable is all it takes to save it. */
+/** All persisted user data. Setting an observable saves it. */
 export type HerRecord = {
   prefs$: Value<Prefs>;
   affirmations$: Value<Collection>;
   practice$: Value<PracticeLog[]>;
   /** Oldest first. */
   sessions$: Value<LabourSession[]>;
-  saving$: Shelf["status$"];
-  unreadable$: Value<readonly string[]>;
+  saving$: DocumentStore["status$"];
+  unreadable$: DocumentStore["unreadable$"];
   setPrefs(change: Partial<Prefs>): void;
   deleteAll(): void;
 };
 
-type Kept<Data> = { value$: Value<Data>; reset(): void };
+/** `resetValue` empties `value$` without writing to storage. */
+type PersistedValue<Data> = { value$: Value<Data>; resetValue(): void };
 
-async function keepSingle<Data>(
-  shelf: Shelf,
+// Only sessions above this size yield before serializing. A yield needs a timer, and Android
+// suspends timers in the background, so smaller documents start their write synchronously.
+const MAX_SYNC_SURGE_COUNT = 250;
+
+async function openSingle<Data>(
+  store: DocumentStore,
   clock: Clock,
   { kind, schema, empty, merge }: Single<Data>,
-): Promise<Kept<Data>> {
-  const found = await shelf.open(kind, schema);
-  const [first, ...later] = found;
-  // A fresh name cannot overwrite a document that is there but could not be read.
-  const freshName = (): string => documentName(kind, newId(clock.now()));
-  let name = first?.name ?? freshName();
-  let stored = later.map(({ data }) => data).reduce(merge, first?.data ?? empty);
-  const absorbed = later.map((document) => document.name);
-  if (first && (!first.intact || absorbed.length > 0)) shelf.save(name, stored, absorbed);
+): Promise<PersistedValue<Data>> {
+  // A new id cannot collide with a document that exists but failed to load.
+  const createName = (): string => getDocumentName(kind, newId(clock.now()));
 
-  const value$ = createValue(stored);
-  value$.onChange((value) => {
-    if (value !== stored) shelf.save(name, value, absorbed);
-    stored = value;
+  const [oldest, ...duplicates] = await store.loadDocuments(kind, schema);
+  let name = oldest?.name ?? createName();
+  let mergedNames = duplicates.map((duplicate) => duplicate.name);
+  let savedData = duplicates.map(({ data }) => data).reduce(merge, oldest?.data ?? empty);
+  if (oldest?.needsRepair || duplicates.length > 0) {
+    store.saveDocument(name, savedData, { mergedNames });
+  }
+
+  const value$ = createValue(savedData);
+  value$.onChange((data) => {
+    if (data === savedData) return;
+    savedData = data;
+    store.saveDocument(name, data, { mergedNames });
   });
   return {
     value$,
-    reset() {
-      name = freshName();
-      stored = empty;
+    resetValue() {
+      name = createName();
+      mergedNames = [];
+      savedData = empty;
       value$.set(empty);
     },
   };
 }
 
-async function keepSessions(shelf: Shelf): Promise<Kept<LabourSession[]>> {
-  const found = await shelf.open("session", sessionSchema);
-  // Leaving out those with a damaged copy has them written again, which mends it.
-  let stored = found.filter(({ intact }) => intact).map(({ data }) => data);
+async function openSessions(store: DocumentStore): Promise<PersistedValue<LabourSession[]>> {
+  const documents = await store.loadDocuments("session", sessionSchema);
+  // A session that needs repair counts as unsaved, so the first `saveChanges` rewrites it.
+  let savedSessions = documents.filter(({ needsRepair }) => !needsRepair).map(({ data }) => data);
 
   function saveChanges(sessions: LabourSession[]): void {
-    for (const { id } of stored) {
-      if (!sessions.some((session) => session.id === id)) shelf.remove(documentName("session", id));
+    const removed = savedSessions.filter((saved) => !sessions.some(({ id }) => id === saved.id));
+    const changed = sessions.filter((session) => !savedSessions.includes(session));
+    savedSessions = sessions;
+    for (const { id } of removed) store.removeDocument(getDocumentName("session", id));
+    for (const session of changed) {
+      const yieldFirst = session.surges.length > MAX_SYNC_SURGE_COUNT;
+      store.saveDocument(getDocumentName("session", session.id), session, { yieldFirst });
     }
-    for (const session of sessions) {
-      if (!stored.includes(session)) shelf.save(documentName("session", session.id), session);
-    }
-    stored = sessions;
   }
 
-  const value$ = createValue(settleSessions(found.map(({ data }) => data)));
+  const value$ = createValue(settleSessions(documents.map(({ data }) => data)));
   saveChanges(value$.get());
   value$.onChange(saveChanges);
   return {
     value$,
-    reset() {
-      stored = [];
+    resetValue() {
+      savedSessions = [];
       value$.set([]);
     },
   };
 }
 
+/** Never rejects: a document that fails to load is left untouched and listed in `unreadable$`. */
 export async function openRecord(storage: Storage, clock: Clock): Promise<HerRecord> {
-  const shelf = await openShelf(storage);
-  const kept = await Promise.all([
-    keepSingle(shelf, clock, PREFS),
-    keepSingle(shelf, clock, AFFIRMATIONS),
-    keepSingle(shelf, clock, PRACTICE),
-    keepSessions(shelf),
+  const store = await openDocumentStore(storage);
+  const persistedValues = await Promise.all([
+    openSingle(store, clock, PREFS),
+    openSingle(store, clock, AFFIRMATIONS),
+    openSingle(store, clock, PRACTICE),
+    openSessions(store),
   ]);
-  const [prefs, affirmations, practice, sessions] = kept;
-  const unreadable$ = createValue(shelf.unreadable);
+  const [prefs, affirmations, practice, sessions] = persistedValues;
   return {
     prefs$: prefs.value$,
     affirmations$: affirmations.value$,
     practice$: practice.value$,
     sessions$: sessions.value$,
-    saving$: shelf.status$,
-    unreadable$,
+    saving$: store.status$,
+    unreadable$: store.unreadable$,
     setPrefs: (change) => prefs.value$.set({ ...prefs.value$.get(), ...change }),
     deleteAll() {
-      shelf.removeAll();
-      unreadable$.set([]);
-      for (const { reset } of kept) reset();
+      store.removeAllDocuments();
+      for (const { resetValue } of persistedValues) resetValue();
     },
   };
 }

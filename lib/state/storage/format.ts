@@ -21,7 +21,14 @@ function wholeNumber(min: number, max = Infinity): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
-export const entitlementSchema: Schema<Entitlement> = v.object({
+/** Preserves unknown fields, which a later release may have written, but omits them from the type. */
+function extensibleObject<Entries extends v.ObjectEntries>(
+  entries: Entries,
+): Schema<v.InferOutput<v.ObjectSchema<Entries, undefined>>> {
+  return v.looseObject(entries);
+}
+
+export const entitlementSchema: Schema<Entitlement> = extensibleObject({
   productId: v.string(),
   transactionId: v.string(),
   purchasedAt: time,
@@ -29,7 +36,7 @@ export const entitlementSchema: Schema<Entitlement> = v.object({
   lastVerifiedAt: time,
 });
 
-export const prefsSchema = v.object({
+export const prefsSchema = extensibleObject({
   name: optionalText,
   dueDate: v.optional(
     v.pipe(
@@ -48,17 +55,19 @@ export const prefsSchema = v.object({
   /** The unreadable documents that she has been told about. */
   toldUnreadable: v.optional(v.array(v.string())),
   approvalAskedAt: v.optional(time),
-  /** Consulted only while secure storage cannot be read. */
+  /** Fallback, used only if the secure storage read fails or `entitlementSavePending` is set. */
   spareEntitlement: v.optional(entitlementSchema),
+  /** Set while secure storage does not yet hold `spareEntitlement`. */
+  entitlementSavePending: flag,
 });
 
 export type Prefs = v.InferOutput<typeof prefsSchema>;
 
 export const DEFAULT_PREFS: Prefs = v.parse(prefsSchema, {});
 
-export const affirmationsSchema: Schema<Collection> = v.object({
+export const affirmationsSchema: Schema<Collection> = extensibleObject({
   own: v.array(
-    v.object({
+    extensibleObject({
       id: v.string(),
       text: v.string(),
       theme: v.optional(v.picklist(THEMES)),
@@ -70,7 +79,7 @@ export const affirmationsSchema: Schema<Collection> = v.object({
 });
 
 export const practiceSchema: Schema<PracticeLog[]> = v.array(
-  v.object({
+  extensibleObject({
     id: v.string(),
     kind: v.picklist(["breathing", "pelvic"]),
     refId: v.string(),
@@ -80,15 +89,26 @@ export const practiceSchema: Schema<PracticeLog[]> = v.array(
   }),
 );
 
+/** Only an active session's last surge may be open. Rejecting a violation would lose the session. */
+function closeStaleSurges(session: LabourSession): LabourSession {
+  const openIndex = session.state === "active" ? session.surges.length - 1 : -1;
+  const surges = session.surges.map((surge, index) =>
+    surge.endAt === undefined && index !== openIndex
+      ? { ...surge, endAt: surge.startAt, durationUnknown: true }
+      : surge,
+  );
+  return { ...session, surges };
+}
+
 export const sessionSchema: Schema<LabourSession> = v.pipe(
-  v.object({
+  extensibleObject({
     id: v.string(),
     startedAt: time,
     endedAt: v.optional(time),
     state: v.picklist(["active", "birth", "stopped"]),
     closingCardOpen: flag,
     surges: v.array(
-      v.object({
+      extensibleObject({
         id: v.string(),
         sessionId: v.string(),
         startAt: time,
@@ -99,10 +119,9 @@ export const sessionSchema: Schema<LabourSession> = v.pipe(
         breakBefore: flag,
       }),
     ),
-    notes: v.array(v.object({ id: v.string(), sessionId: v.string(), at: time, text: v.string() })),
+    notes: v.array(
+      extensibleObject({ id: v.string(), sessionId: v.string(), at: time, text: v.string() }),
+    ),
   }),
-  v.check(({ state, surges }) => {
-    const open = surges.findIndex(({ endAt }) => endAt === undefined);
-    return open === -1 || (state === "active" && open === surges.length - 1);
-  }),
+  v.transform(closeStaleSurges),
 );

@@ -1,7 +1,6 @@
 import type { Collection } from "@/lib/rules/affirmations";
 import type { PracticeLog } from "@/lib/rules/practice";
 
-import type { Kind } from "./documents";
 import {
   affirmationsSchema,
   DEFAULT_PREFS,
@@ -10,6 +9,7 @@ import {
   prefsSchema,
   type Schema,
 } from "./format";
+import type { Kind } from "./keys";
 
 /** A kind of which she has one document. */
 export type Single<Data> = {
@@ -40,6 +40,8 @@ export const AFFIRMATIONS: Single<Collection> = {
   schema: affirmationsSchema,
   empty: { own: [], favouriteIds: [] },
   merge: (earlier, later) => ({
+    ...earlier,
+    ...later,
     own: joinById(earlier.own, later.own),
     favouriteIds: [...new Set([...earlier.favouriteIds, ...later.favouriteIds])],
   }),

@@ -1,52 +1,77 @@
+import { STORAGE_TIMEOUT_MS } from "./timeout";
 import { createValue, type Value } from "../value";
 
-type Job = () => Promise<void>;
+export type WriterStatus = "saved" | "saving" | "failing";
 
-type WriterStatus = "saved" | "saving" | "failing";
+type Job = { key?: string; isBarrier: boolean; run(): Promise<void> };
 
-export type Writer = {
+/** A serial job queue. A failed job stays queued and is retried. No method waits or throws. */
+type Writer = {
   status$: Value<WriterStatus>;
-  /** Queues the job in place of any that waits under the same name. Never waits or throws. */
-  enqueue(name: string, job: Job): void;
-  /** Drops every job that has not begun. */
-  clear(): void;
+  /** Replaces the waiting job that has the same `key`, if any. Its failure blocks no other job. */
+  enqueue(key: string, run: Job["run"]): void;
+  /** Discards every queued job. Jobs enqueued afterwards wait until `run` has succeeded. */
+  enqueueBarrier(run: Job["run"]): void;
 };
 
-const RETRY_MS = 3000;
+const RETRY_DELAY_MS = 3000;
 
-/** Runs one job at a time, in order. A job that fails holds up no other, and is tried again. */
 export function createWriter(): Writer {
   const status$ = createValue<WriterStatus>("saved");
-  const waiting = new Map<string, Job>();
-  let running = false;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  let queue: Job[] = [];
+  let isDraining = false;
+  let runningJob: Job | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function drain(): Promise<void> {
-    if (running) return;
-    running = true;
-    clearTimeout(retry);
+  async function runJob(job: Job): Promise<void> {
+    runningJob = job;
     if (status$.get() === "saved") status$.set("saving");
-    // A Map's iterator also reaches the jobs that are queued while it runs.
-    for (const [name, job] of waiting) {
-      try {
-        await job();
-        if (waiting.get(name) === job) waiting.delete(name);
-      } catch {
-        status$.set("failing");
-      }
+    // A hung job is reported but still awaited: its write could land after a newer one.
+    const stallTimer = setTimeout(() => status$.set("failing"), STORAGE_TIMEOUT_MS);
+    try {
+      await job.run();
+      queue = queue.filter((queued) => queued !== job);
+    } catch {
+      const isSuperseded = queue.some((queued) => queued !== job && queued.key === job.key);
+      if (isSuperseded) queue = queue.filter((queued) => queued !== job);
+      status$.set("failing");
     }
-    running = false;
-    if (waiting.size > 0) retry = setTimeout(drain, RETRY_MS);
+    clearTimeout(stallTimer);
+    runningJob = undefined;
+  }
+
+  function findNextJob(attemptedJobs: Set<Job>): Job | undefined {
+    const runnableJobs = queue[0]?.isBarrier ? queue.slice(0, 1) : queue;
+    return runnableJobs.find((job) => !attemptedJobs.has(job));
+  }
+
+  /** Attempts each job once, including those enqueued in the meantime. */
+  async function drainQueue(): Promise<void> {
+    if (isDraining) return;
+    isDraining = true;
+    clearTimeout(retryTimer);
+    const attemptedJobs = new Set<Job>();
+    for (let job = findNextJob(attemptedJobs); job; job = findNextJob(attemptedJobs)) {
+      attemptedJobs.add(job);
+      await runJob(job);
+    }
+    isDraining = false;
+    if (queue.length > 0) retryTimer = setTimeout(drainQueue, RETRY_DELAY_MS);
     else status$.set("saved");
   }
 
   return {
     status$,
-    enqueue(name, job) {
-      waiting.delete(name);
-      waiting.set(name, job);
-      void drain();
+    enqueue(key, run) {
+      const job = { key, isBarrier: false, run };
+      const waitingIndex = queue.findIndex((queued) => queued.key === key && queued !== runningJob);
+      if (waitingIndex === -1) queue.push(job);
+      else queue[waitingIndex] = job;
+      void drainQueue();
     },
-    clear: () => waiting.clear(),
+    enqueueBarrier(run) {
+      queue = [{ isBarrier: true, run }];
+      void drainQueue();
+    },
   };
 }
