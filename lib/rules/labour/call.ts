@@ -1,11 +1,12 @@
 import { momentText, type Wall } from "../dates";
 import { counted, HOUR, lengthText, MINUTE, secondsBetween, spanText } from "../durations";
 import { oneLine } from "../text";
-import { averagesOf, type SurgeRow, surgeRows, usualGapSec } from "./figures";
+import { averagesOf, getAveragedRows, surgeRows } from "./figures";
 import { mentions, WATERS_BROKE } from "./milestones";
 import { type LabourSession, type Surge, timingSince } from "./session";
+import { isAfterUntimedInterval, isTimingIdle } from "./untimedIntervals";
 
-/** One thing to read aloud. `caveat` says why a count may be lower than what happened. */
+/** One thing to read aloud. `caveat` says why `value` may understate the surge frequency. */
 export type Fact = { label: string; value: string; caveat?: string };
 
 const WINDOWS = [
@@ -13,53 +14,89 @@ const WINDOWS = [
   { label: "Timed in the last hour", length: HOUR },
 ];
 
+const LAST_SURGE_LABEL = "Last surge timed";
 const LATEST_NOTES = 3;
-// A stretch this many usual gaps long has room for a surge that nobody timed.
-const UNTIMED_RATIO = 1.75;
 
-/** When timing last resumed, if that was after `since`. */
-function resumedAfter(surges: readonly Surge[], since: number): number | undefined {
-  const followsUntimedStretch = ({ number, gapSec }: SurgeRow): boolean =>
-    gapSec === undefined || gapSec > UNTIMED_RATIO * (usualGapSec(surges, number - 1) ?? Infinity);
-  const firstInside = surges.findLastIndex(({ startAt }) => startAt <= since) + 1;
-  return surgeRows(surges, Math.max(1, firstInside)).findLast(followsUntimedStretch)?.surge.startAt;
+/**
+ * The index of the first surge that started at or after `windowStart`. Surges recorded before the
+ * clock was set back are excluded, because their timestamps are not comparable with the window.
+ */
+function findFirstIndexInWindow(surges: readonly Surge[], windowStart: number): number {
+  const lastExcludedIndex = surges.findLastIndex(
+    ({ startAt }, index) =>
+      startAt < windowStart || startAt > (surges[index + 1]?.startAt ?? Infinity),
+  );
+  return lastExcludedIndex + 1;
 }
 
-function countFacts(session: LabourSession, wall: Wall): Fact[] {
-  const { surges } = session;
-  const last = surges.at(-1);
-  if (!last) return [{ label: "Surges timed", value: "None yet" }];
-  const countSince = (since: number): number =>
-    surges.filter(({ startAt }) => startAt >= since && startAt <= wall.now).length;
-  const quietSec = secondsBetween(last.startAt, wall.now);
-  const hasGoneQuiet = (quietSec ?? 0) > UNTIMED_RATIO * (usualGapSec(surges) ?? Infinity);
+/** Describes each part of the window in which surges may have gone unrecorded. */
+function buildCountCaveat(
+  surges: readonly Surge[],
+  windowStart: number,
+  wall: Wall,
+): string | undefined {
+  const rows = surgeRows(surges, findFirstIndexInWindow(surges, windowStart));
+  const resumedRow = rows.findLast((row) => isAfterUntimedInterval(surges, row));
+  const firstSurge = surges[0];
+  const lastSurge = surges.at(-1);
+  const sentences: string[] = [];
+  if (firstSurge && firstSurge.startAt > windowStart) {
+    sentences.push(`Timing only began at ${momentText(firstSurge.startAt, wall)}`);
+  }
+  if (resumedRow) {
+    sentences.push(`Timing resumed at ${momentText(resumedRow.surge.startAt, wall)}`);
+  }
+  if (lastSurge && isTimingIdle(surges, wall.now)) {
+    sentences.push(`Nothing timed since ${momentText(lastSurge.startAt, wall)}`);
+  }
+  return sentences.length > 0 ? sentences.join(". ") : undefined;
+}
 
-  const caveatSince = (since: number): string | undefined => {
-    if (hasGoneQuiet) return `Nothing timed since ${momentText(last.startAt, wall)}`;
-    const resumedAt = resumedAfter(surges, since);
-    if (resumedAt !== undefined) return `Timing resumed at ${momentText(resumedAt, wall)}`;
-    const beganAt = timingSince(session);
-    return beganAt > since ? `Timing only began at ${momentText(beganAt, wall)}` : undefined;
-  };
-  // An empty window is left out, since "0 surges" would sound as if they had stopped.
-  const counts = WINDOWS.flatMap(({ label, length }) => {
-    const since = wall.now - length;
-    const count = countSince(since);
-    return count ? [{ label, value: counted(count, "surge"), caveat: caveatSince(since) }] : [];
+function buildCountFacts(surges: readonly Surge[], wall: Wall): Fact[] {
+  const lastSurge = surges.at(-1);
+  if (!lastSurge) return [{ label: "Surges timed", value: "None yet" }];
+
+  const lastSurgeTime = momentText(lastSurge.startAt, wall);
+  const idleSec = secondsBetween(lastSurge.startAt, wall.now);
+  if (idleSec === undefined) {
+    const caveat = "The phone’s clock has changed since then";
+    return [{ label: LAST_SURGE_LABEL, value: lastSurgeTime, caveat }];
+  }
+
+  const countFacts = WINDOWS.flatMap(({ label, length }) => {
+    const windowStart = wall.now - length;
+    const surgeCount = surges.length - findFirstIndexInWindow(surges, windowStart);
+    // An empty window is omitted: "0 surges" would imply that the surges had stopped.
+    if (surgeCount === 0) return [];
+    const caveat = buildCountCaveat(surges, windowStart, wall);
+    return [{ label, value: counted(surgeCount, "surge"), caveat }];
   });
-  if (!hasGoneQuiet && counts.length === WINDOWS.length) return counts;
-  const ago = quietSec === undefined ? "" : ` (${spanText(quietSec)} ago)`;
-  return [{ label: "Last surge timed", value: momentText(last.startAt, wall) + ago }, ...counts];
+  if (countFacts.length === WINDOWS.length && !isTimingIdle(surges, wall.now)) return countFacts;
+  const value = `${lastSurgeTime} (${spanText(idleSec)} ago)`;
+  return [{ label: LAST_SURGE_LABEL, value }, ...countFacts];
 }
 
-export function averageFacts({ surges }: LabourSession): Fact[] {
+/** An untimed interval that is not marked as a break inflates the average gap. */
+function buildAverageGapCaveat(surges: readonly Surge[]): string | undefined {
+  const untimedGaps = getAveragedRows(surges)
+    .filter((row) => isAfterUntimedInterval(surges, row))
+    .map((row) => row.gapSec)
+    .filter((gapSec) => gapSec !== undefined);
+  if (untimedGaps.length === 0) return undefined;
+  return `Includes a gap of ${spanText(Math.max(...untimedGaps))}`;
+}
+
+export function buildAverageFacts({ surges }: LabourSession): Fact[] {
   const { durationSec, gapSec } = averagesOf(surges);
-  return [
-    { label: "Lasting about", seconds: durationSec },
-    { label: "Start to start, about", seconds: gapSec },
-  ]
-    .filter(({ seconds }) => seconds !== undefined)
-    .map(({ label, seconds }) => ({ label, value: lengthText(seconds) }));
+  const facts: Fact[] = [];
+  if (durationSec !== undefined) {
+    facts.push({ label: "Lasting about", value: lengthText(durationSec) });
+  }
+  if (gapSec !== undefined) {
+    const caveat = buildAverageGapCaveat(surges);
+    facts.push({ label: "Start to start, about", value: lengthText(gapSec), caveat });
+  }
+  return facts;
 }
 
 /** A midwife asks about the waters however long ago they broke, so that note never drops off. */
@@ -77,7 +114,7 @@ export function callFacts(session: LabourSession, wall: Wall, fullAccess: boolea
   const span = seconds === undefined ? "" : ` (${spanText(seconds)})`;
   return [
     { label: "Timing since", value: momentText(since, wall) + span },
-    ...countFacts(session, wall),
-    ...(fullAccess ? [...averageFacts(session), ...noteFacts(session, wall)] : []),
+    ...buildCountFacts(session.surges, wall),
+    ...(fullAccess ? [...buildAverageFacts(session), ...noteFacts(session, wall)] : []),
   ];
 }

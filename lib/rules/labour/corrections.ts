@@ -1,7 +1,8 @@
 import { exactTimeText, momentText, type Wall } from "../dates";
 import { SECOND } from "../durations";
 import { accept, type Checked, refuse } from "../text";
-import { averagesOf, durationOf, RECENT_SURGES, surgeRows, usualGapSec } from "./figures";
+import { mergeBreakFlags, splitBreakFlag } from "./breaks";
+import { averagesOf, durationOf, getMedianGapSec, RECENT_SURGES, surgeRows } from "./figures";
 import { editSurge, type LabourSession, type Surge } from "./session";
 
 export type EndedSurge = Surge & { endAt: number };
@@ -40,14 +41,15 @@ function reasonFor(obstacle: Obstacle, uses24Hours: boolean): string {
   }
 }
 
-/** The next gap takes in the deleted one, so it takes on a break that she marked there. */
+/** Deletes the surge with `id`. Its interval merges into the next surge's, with any break. */
 export function removeSurge(session: LabourSession, id: string): LabourSession {
   const index = session.surges.findIndex((surge) => surge.id === id);
-  const next = session.surges[index + 1];
-  const without = { ...session, surges: session.surges.filter((surge) => surge.id !== id) };
-  return next && session.surges[index]?.breakBefore
-    ? editSurge(without, next.id, { breakBefore: true })
-    : without;
+  if (index === -1) return session;
+  const [removedRow, nextRow] = surgeRows(session.surges, index, index + 2);
+  const updated = { ...session, surges: session.surges.filter((surge) => surge.id !== id) };
+  if (!removedRow || !nextRow) return updated;
+  const breakBefore = mergeBreakFlags(removedRow, nextRow);
+  return editSurge(updated, nextRow.surge.id, { breakBefore });
 }
 
 function insertAt(session: LabourSession, index: number, surge: Surge): LabourSession {
@@ -68,35 +70,49 @@ export function restoreSurge(
   return next ? editSurge(restored, next.id, { breakBefore: next.breakBefore }) : restored;
 }
 
-/** A surge that lands inside a marked break splits it, and the longer part stays the break. */
-function insertByTime(session: LabourSession, surge: Surge): LabourSession {
+/** Inserts `surge` in order of `startAt`, splitting any break that contains it. */
+function insertSurgeByTime(session: LabourSession, surge: Surge): LabourSession {
   const index = session.surges.findLastIndex(({ startAt }) => startAt <= surge.startAt) + 1;
-  const [before, next] = [session.surges[index - 1], session.surges[index]];
-  if (!before || !next?.breakBefore || surge.startAt < (before.startAt + next.startAt) / 2) {
+  const previousSurge = session.surges[index - 1];
+  const [nextRow] = surgeRows(session.surges, index, index + 1);
+  if (!previousSurge || !nextRow) {
     return insertAt(session, index, { ...surge, breakBefore: undefined });
   }
-  const inserted = insertAt(session, index, { ...surge, breakBefore: true });
-  return editSurge(inserted, next.id, { breakBefore: undefined });
+  const beforeMs = surge.startAt - previousSurge.startAt;
+  const afterMs = nextRow.surge.startAt - surge.startAt;
+  const insertedSurge = { ...surge, breakBefore: splitBreakFlag(nextRow, beforeMs, afterMs) };
+  return editSurge(insertAt(session, index, insertedSurge), nextRow.surge.id, {
+    breakBefore: splitBreakFlag(nextRow, afterMs, beforeMs),
+  });
 }
 
-/** Adds a missed surge, or gives new times to the one that has its id. */
+/**
+ * Whether `surge` is already recorded and its new `startAt` passes neither adjacent surge. Only
+ * adjacent surges are compared, because `surges` is not sorted by time after a clock change.
+ */
+function canKeepIndex(surges: readonly Surge[], surge: Surge): boolean {
+  const index = surges.findIndex(({ id }) => id === surge.id);
+  const recordedSurge = surges[index];
+  if (!recordedSurge) return false;
+  const rangeStart = Math.min(recordedSurge.startAt, surge.startAt);
+  const rangeEnd = Math.max(recordedSurge.startAt, surge.startAt);
+  return ![surges[index - 1], surges[index + 1]].some(
+    (adjacent) => adjacent && adjacent.startAt > rangeStart && adjacent.startAt < rangeEnd,
+  );
+}
+
+/** Inserts a missed surge, or updates the times of the recorded surge with the same `id`. */
 export function placeSurge(
   session: LabourSession,
   surge: EndedSurge,
   { now, uses24Hours }: Wall,
 ): Checked<LabourSession> {
-  const obstacle = obstacleTo(session, surge, now);
-  if (obstacle) return refuse(reasonFor(obstacle, uses24Hours));
-  const old = session.surges.find(({ id }) => id === surge.id);
-  const keepsItsPlace =
-    old &&
-    session.surges.every(
-      (other) => other === old || other.startAt < old.startAt === other.startAt < surge.startAt,
-    );
+  const conflict = obstacleTo(session, surge, now);
+  if (conflict) return refuse(reasonFor(conflict, uses24Hours));
   return accept(
-    keepsItsPlace
+    canKeepIndex(session.surges, surge)
       ? editSurge(session, surge.id, surge)
-      : insertByTime(removeSurge(session, surge.id), surge),
+      : insertSurgeByTime(removeSurge(session, surge.id), surge),
   );
 }
 
@@ -119,27 +135,40 @@ export function lengthened(surge: EndedSurge, by: number, among: readonly Surge[
   return { ...surge, endAt: surge.startAt + Math.max(0, length + by), durationUnknown: undefined };
 }
 
-/** Where the rhythm skipped a beat, else where its next beat fell, else as lately as fits. */
+/**
+ * Returns the first candidate without a conflict: inside a recent long gap, one median gap after
+ * the last surge, ending at the latest valid time, or shortly before a recent surge.
+ */
 export function guessMissedSurge(session: LabourSession, id: string, now: number): EndedSurge {
   const { surges } = session;
-  const duration = usualDurationMs(surges);
-  const usual = usualGapSec(surges) || Infinity;
-  const recent = surgeRows(surges, surges.length - 2 * RECENT_SURGES).reverse();
-  const from = (startAt: number): EndedSurge => ({
+  const durationMs = usualDurationMs(surges);
+  const medianGapSec = getMedianGapSec(surgeRows(surges, surges.length - RECENT_SURGES));
+  const rowsNewestFirst = surgeRows(surges, surges.length - 2 * RECENT_SURGES).reverse();
+  const lastSurge = surges.at(-1);
+  const latestStartAt = Math.min(now, session.endedAt ?? now) - durationMs;
+  const createCandidate = (startAt: number): EndedSurge => ({
     id,
     sessionId: session.id,
     startAt,
-    endAt: startAt + duration,
+    endAt: startAt + durationMs,
   });
-  const skippedBeats = recent.flatMap(({ surge, gapSec = 0 }) =>
-    gapSec >= SKIPPED_GAP_RATIO * usual
-      ? [surge.startAt - Math.round(gapSec / Math.round(gapSec / usual)) * SECOND]
-      : [],
-  );
-  const nextBeat = (surges.at(-1)?.startAt ?? now) + usual * SECOND;
-  const beforeOthers = recent.map(({ surge }) => surge.startAt - 2 * duration);
-  const guesses = [...skippedBeats, nextBeat, now - duration, ...beforeOthers].map(from);
-  return guesses.find((guess) => !obstacleTo(session, guess, now)) ?? from(now - duration);
+
+  const startTimes: number[] = [];
+  if (lastSurge && medianGapSec) {
+    for (const { surge, gapSec = 0 } of rowsNewestFirst) {
+      if (gapSec < SKIPPED_GAP_RATIO * medianGapSec) continue;
+      const intervalCount = Math.round(gapSec / medianGapSec);
+      startTimes.push(surge.startAt - Math.round(gapSec / intervalCount) * SECOND);
+    }
+    startTimes.push(lastSurge.startAt + medianGapSec * SECOND);
+  }
+  startTimes.push(latestStartAt);
+  startTimes.push(...rowsNewestFirst.map(({ surge }) => surge.startAt - 2 * durationMs));
+
+  const validCandidate = startTimes
+    .map(createCandidate)
+    .find((candidate) => !obstacleTo(session, candidate, now));
+  return validCandidate ?? createCandidate(latestStartAt);
 }
 
 export function checkPastTime(at: number, now: number): Checked<number> {
@@ -147,9 +176,13 @@ export function checkPastTime(at: number, now: number): Checked<number> {
 }
 
 export function checkBirthTime(session: LabourSession, at: number, wall: Wall): Checked<number> {
-  const last = session.surges.at(-1);
-  if (last && at < last.startAt) {
-    return refuse(`That is before your last surge began, at ${momentText(last.startAt, wall)}.`);
+  const lastSurge = session.surges.at(-1);
+  if (lastSurge && at < lastSurge.startAt) {
+    const startTime = momentText(lastSurge.startAt, wall);
+    return refuse(`That is before your last surge began, at ${startTime}.`);
+  }
+  if (!lastSurge && at < session.startedAt) {
+    return refuse(`That is before this session began, at ${momentText(session.startedAt, wall)}.`);
   }
   return checkPastTime(at, wall.now);
 }

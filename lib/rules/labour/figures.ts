@@ -21,6 +21,8 @@ export type Averages = {
 };
 
 export const RECENT_SURGES = 6;
+/** The longest gap that is common between consecutive surges in early labour. */
+export const MAX_EARLY_GAP_SEC = 30 * 60;
 
 const ASSUMED_BREAK_SEC = 60 * 60;
 const LIKELY_BREAK_SEC = 20 * 60;
@@ -72,10 +74,15 @@ function mean(figures: number[]): number | undefined {
   return Math.round(figures.reduce((total, figure) => total + figure) / figures.length);
 }
 
-/** Means of the figures shown on the last six completed rows, so that she can check them. */
+/** The last `RECENT_SURGES` completed rows, oldest first. */
+export function getAveragedRows(surges: readonly Surge[]): SurgeRow[] {
+  const endIndex = completedCount(surges);
+  return surgeRows(surges, endIndex - RECENT_SURGES, endIndex);
+}
+
+/** Averages the displayed whole seconds, so the result can be verified against the list. */
 export function averagesOf(surges: readonly Surge[]): Averages {
-  const completed = completedCount(surges);
-  const rows = surgeRows(surges, completed - RECENT_SURGES, completed);
+  const rows = getAveragedRows(surges);
   return {
     surgeCount: rows.length,
     durationSec: mean(known(rows.map((row) => row.durationSec))),
@@ -84,9 +91,9 @@ export function averagesOf(surges: readonly Surge[]): Averages {
   };
 }
 
-/** The lower median of the six gaps before `index`: unlike a mean, one skipped surge leaves it. */
-export function usualGapSec(surges: readonly Surge[], index = surges.length): number | undefined {
-  const gaps = known(surgeRows(surges, index - RECENT_SURGES, index).map((row) => row.gapSec));
+/** The lower median of the gaps in `rows`. Unlike a mean, it is not skewed by one missed surge. */
+export function getMedianGapSec(rows: readonly SurgeRow[]): number | undefined {
+  const gaps = known(rows.map((row) => row.gapSec));
   return gaps.sort((a, b) => a - b)[Math.floor((gaps.length - 1) / 2)];
 }
 

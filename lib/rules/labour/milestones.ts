@@ -8,8 +8,12 @@ export function mentions(text: string, milestone: string): boolean {
   return comparable(text).includes(comparable(milestone));
 }
 
-/** Adds a milestone to what she has typed, once however often she taps it. */
-export function withMilestone(typed: string, milestone: string): string {
-  if (mentions(typed, milestone)) return typed;
-  return [tidy(typed).replace(/\.$/, ""), milestone].filter(Boolean).join(". ");
+/** Appends `milestone` to `noteText`, unless one of its sentences already starts with it. */
+export function withMilestone(noteText: string, milestone: string): string {
+  const sentences = noteText.split(/[.!?…,;:\n]/).map(comparable);
+  if (sentences.some((sentence) => sentence.startsWith(comparable(milestone)))) return noteText;
+  const trimmedText = tidy(noteText);
+  if (!trimmedText) return milestone;
+  const separator = /[.!?…,;:]$/.test(trimmedText) ? " " : ". ";
+  return trimmedText + separator + milestone;
 }

@@ -2,7 +2,7 @@ import { dayText, momentText, timeText, type Wall } from "../dates";
 import { timerText } from "../durations";
 import { type Pregnancy, pregnancyText } from "../pregnancy";
 import { oneLine } from "../text";
-import { averageFacts, callFacts, type Fact } from "./call";
+import { buildAverageFacts, callFacts, type Fact } from "./call";
 import type { SurgeRow } from "./figures";
 import { logEntries, type LogEntry } from "./log";
 import { isActive, type LabourSession, MAX_SENSATION, timingSince, timingUntil } from "./session";
@@ -22,7 +22,7 @@ export function closingFacts(session: LabourSession, wall: Wall): Fact[] {
 
 function openingFacts(session: LabourSession, { wall, fullAccess }: SummaryContext): Fact[] {
   if (isActive(session)) return callFacts(session, wall, fullAccess);
-  return [...closingFacts(session, wall), ...(fullAccess ? averageFacts(session) : [])];
+  return [...closingFacts(session, wall), ...(fullAccess ? buildAverageFacts(session) : [])];
 }
 
 function factLine({ label, value, caveat }: Fact): string {
