@@ -22,9 +22,13 @@ export function awaitsApproval(askedAt: number | undefined, now: number): boolea
   return askedAt !== undefined && now - askedAt < APPROVAL_WAIT;
 }
 
-export function isNewTransaction(held: Entitlement | undefined, found: Transaction): boolean {
-  if (!held) return true;
-  return found.transactionId !== held.transactionId && found.purchasedAt >= held.purchasedAt;
+/** A store can reissue a restored purchase under a new `transactionId`, so the time must be later. */
+export function isNewTransaction(
+  entitlement: Entitlement | undefined,
+  { transactionId, purchasedAt }: Transaction,
+): boolean {
+  if (!entitlement) return true;
+  return transactionId !== entitlement.transactionId && purchasedAt > entitlement.purchasedAt;
 }
 
 /** Only a new transaction adds a term, so restoring twice adds nothing. */

@@ -24,41 +24,49 @@ const MIN_CHARACTERS = 3;
 const MAX_OWN = 200;
 
 const SURGE_THEMES: readonly AffirmationTheme[] = ["surge", "calm", "strength"];
-const SEEN_IN_A_SURGE = 7;
+const AFFIRMATIONS_PER_SURGE = 7;
 
 /** Whether it needs smaller type than a library affirmation to be seen whole. */
 export function isLengthy(text: string): boolean {
   return text.length > 80;
 }
 
-function refusalOf({ id, text }: Affirmation, own: readonly OwnAffirmation[]): string | undefined {
+function getValidationError(
+  { id, text }: Affirmation,
+  own: readonly OwnAffirmation[],
+): string | undefined {
   const others = own.filter((other) => other.id !== id);
-  const over = characterCount(text) - MAX_CHARACTERS;
-  if (characterCount(visiblePart(text)) < MIN_CHARACTERS) {
+  const length = characterCount(text);
+  if (length < MIN_CHARACTERS || !visiblePart(text)) {
     return `That’s a little too short. Use at least ${MIN_CHARACTERS} characters.`;
   }
-  if (over > 0) return `That’s too long by ${over}. Keep it to ${MAX_CHARACTERS} characters.`;
+  if (length > MAX_CHARACTERS) {
+    return `That’s too long by ${length - MAX_CHARACTERS}. Keep it to ${MAX_CHARACTERS} characters.`;
+  }
   if (others.map((other) => comparable(other.text)).includes(comparable(text))) {
     return "You’ve already saved this one.";
   }
-  if (others.length === own.length && own.length >= MAX_OWN) {
+  const isNew = others.length === own.length;
+  if (isNew && own.length >= MAX_OWN) {
     return `You’ve reached ${MAX_OWN} of your own. Delete one to make room for this.`;
   }
   return undefined;
 }
 
-/** Adds the affirmation, or rewrites the one that has its id. */
+/** Inserts `draft`, or replaces the custom affirmation with the same `id`. */
 export function saveOwn(
   collection: Collection,
   draft: Affirmation,
   now: number,
 ): Checked<Collection> {
-  const reason = refusalOf(draft, collection.own);
-  if (reason) return refuse(reason);
-  const written = { ...draft, text: tidy(draft.text), updatedAt: now };
-  const own = collection.own.some(({ id }) => id === draft.id)
-    ? collection.own.map((old) => (old.id === draft.id ? { ...old, ...written } : old))
-    : [...collection.own, { ...written, createdAt: now }];
+  const error = getValidationError(draft, collection.own);
+  if (error) return refuse(error);
+  const existing = collection.own.find(({ id }) => id === draft.id);
+  const createdAt = existing?.createdAt ?? now;
+  const saved = { ...draft, text: tidy(draft.text), createdAt, updatedAt: now };
+  const own = existing
+    ? collection.own.map((affirmation) => (affirmation === existing ? saved : affirmation))
+    : [...collection.own, saved];
   return accept({ ...collection, own });
 }
 
@@ -75,30 +83,32 @@ export function toggleFavourite(collection: Collection, id: string): Collection 
   return { ...collection, favouriteIds: wasFavourite ? others : [...others, id] };
 }
 
-/** Moves on by a surge's worth each time, so that a long list is seen through to its end. */
-function turned<Item>(items: readonly Item[], turns: number): Item[] {
-  const start = (turns * (items.length > SEEN_IN_A_SURGE ? SEEN_IN_A_SURGE : 1)) % items.length;
-  return [...items.slice(start), ...items.slice(0, start)];
+/** A long list advances by `AFFIRMATIONS_PER_SURGE` each surge, so every item gets displayed. */
+function rotateTexts(texts: readonly string[], surgeIndex: number): string[] {
+  if (texts.length === 0) return [];
+  const step = texts.length > AFFIRMATIONS_PER_SURGE ? AFFIRMATIONS_PER_SURGE : 1;
+  const startIndex = (surgeIndex * step) % texts.length;
+  return [...texts.slice(startIndex), ...texts.slice(0, startIndex)];
 }
 
-/** The texts for one surge, in order: hers and her favourites, then the library's surge themes. */
+/** The texts for one surge in display order: custom and favourite first, then `SURGE_THEMES`. */
 export function surgeAffirmations(
   { own, favouriteIds }: Collection,
   library: readonly LibraryAffirmation[],
-  surgesBefore: number,
+  surgeIndex: number,
 ): string[] {
-  const newestFirst = [...own].reverse();
-  const hers = [...newestFirst, ...library.filter(({ id }) => favouriteIds.includes(id))];
-  const topUp = turned(
-    SURGE_THEMES.flatMap((surgeTheme) =>
-      library.filter(({ id, theme }) => theme === surgeTheme && !favouriteIds.includes(id)),
-    ),
-    surgesBefore,
-  );
-  const inTurn = [...turned(hers, surgesBefore), ...topUp];
-  // A single one of hers cannot open every surge, so it takes turns with the library.
-  const opening = hers.length === 1 && surgesBefore % 2 === 1 ? topUp : inTurn;
-  // Her newest comes second at the latest, so she meets it in the very next surge.
-  const order = [...opening.slice(0, 1), ...newestFirst.slice(0, 1), ...inTurn];
-  return [...new Set(order.map(({ text }) => text))];
+  const customNewestFirst = own.map(({ text }) => text).reverse();
+  const favourites = library.filter(({ id }) => favouriteIds.includes(id)).map(({ text }) => text);
+  const preferred = [...new Set([...customNewestFirst, ...favourites])];
+  const fallback = SURGE_THEMES.flatMap((theme) => library.filter((item) => item.theme === theme))
+    .map(({ text }) => text)
+    .filter((text) => !preferred.includes(text));
+
+  const rotatedFallback = rotateTexts(fallback, surgeIndex);
+  const rotated = [...rotateTexts(preferred, surgeIndex), ...rotatedFallback];
+  // Consecutive surges must start differently, so a single preferred text is first on alternate ones.
+  const startsWithFallback = preferred.length === 1 && surgeIndex % 2 === 1;
+  const first = (startsWithFallback ? rotatedFallback : rotated).slice(0, 1);
+  // The newest custom text is second at the latest, so it appears in the next surge.
+  return [...new Set([...first, ...customNewestFirst.slice(0, 1), ...rotated])];
 }

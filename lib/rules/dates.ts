@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
 
 /** What wording a time depends on, besides the time itself. */
 export type Wall = { now: number; uses24Hours: boolean };
@@ -20,12 +21,13 @@ export function dateText(at: number | Date): string {
   return format(at, "d MMMM yyyy");
 }
 
-/** A time of day that names its day unless that is today. */
+/** Formats `at` as a time, adding the day and the year where they differ from those of `now`. */
 export function momentText(at: number, { now, uses24Hours }: Wall): string {
   const time = timeText(at, uses24Hours);
   const daysAgo = differenceInCalendarDays(now, at);
   if (daysAgo === 0) return time;
-  return daysAgo === 1 ? `${time} yesterday` : `${time} on ${format(at, "d MMMM")}`;
+  if (daysAgo === 1) return `${time} yesterday`;
+  return `${time} on ${isSameYear(at, now) ? format(at, "d MMMM") : dateText(at)}`;
 }
 
 export function greetingAt(now: number): string {

@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 
 import { counted, lengthText, SECOND } from "./durations";
@@ -46,19 +47,21 @@ export function withLog(logs: readonly PracticeLog[], log: PracticeLog): Practic
   return [...logs.filter(({ id }) => id !== log.id), log];
 }
 
-function logsOn(day: Date | number, logs: readonly PracticeLog[]): PracticeLog[] {
-  const from = startOfDay(day).getTime();
-  const to = addDays(from, 1).getTime();
-  return logs.filter(({ startedAt }) => startedAt >= from && startedAt < to);
+function filterLogsByDay(day: Date | number, logs: readonly PracticeLog[]): PracticeLog[] {
+  const dayStart = startOfDay(day).getTime();
+  const dayEnd = endOfDay(day).getTime();
+  return logs.filter(({ startedAt }) => startedAt >= dayStart && startedAt <= dayEnd);
 }
 
 /** Whether she practised on each of the last seven days, today last. */
 export function practisedDays(logs: readonly PracticeLog[], today: number): boolean[] {
-  return [-6, -5, -4, -3, -2, -1, 0].map((back) => logsOn(addDays(today, back), logs).length > 0);
+  return [-6, -5, -4, -3, -2, -1, 0].map(
+    (back) => filterLogsByDay(addDays(today, back), logs).length > 0,
+  );
 }
 
 export function practiceLine(logs: readonly PracticeLog[], today: number): string {
-  const todays = logsOn(today, logs);
+  const todays = filterLogsByDay(today, logs);
   if (todays.length === 0) return "Here whenever you like";
   const minutes = Math.floor(todays.reduce((total, log) => total + log.durationSec, 0) / 60);
   return minutes === 0 ? "A quiet moment today" : `${counted(minutes, "quiet minute")} today`;
@@ -70,7 +73,9 @@ export function timesToday(
   refId: string,
   today: number,
 ): string | undefined {
-  const times = logsOn(today, logs).filter((log) => log.refId === refId && log.roundsDone).length;
+  const times = filterLogsByDay(today, logs).filter(
+    (log) => log.refId === refId && log.roundsDone,
+  ).length;
   if (times === 0) return undefined;
   return `${["Once", "Twice", "Three times"][times - 1] ?? `${times} times`} today`;
 }

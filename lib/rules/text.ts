@@ -30,7 +30,9 @@ export function characterCount(text: string): number {
 
 /** Equal for two texts that differ only in case, spacing, invisible marks or style of quotes. */
 export function comparable(text: string): string {
+  // Upper-casing first folds letters that have no one-to-one case pair, such as ß and SS.
   return visiblePart(text)
+    .toUpperCase()
     .toLowerCase()
     .replace(/\s+/g, " ")
     .replace(/[‘’ʼ]/g, "'")

@@ -59,11 +59,13 @@ export function createPracticeRun({
       });
     },
     pause: whileUnderway((run, now) => {
-      // The phone may close a paused app, so what she has done so far is recorded now.
+      if (run.stopwatch.pausedAt !== undefined) return;
+      // The operating system may terminate a backgrounded app, so progress is saved on pause.
       record(run, now);
       state$.set({ ...run, stopwatch: pause(run.stopwatch, now) });
     }),
     resume: whileUnderway((run, now) => {
+      if (run.stopwatch.pausedAt === undefined) return;
       state$.set({ ...run, stopwatch: resume(run.stopwatch, now) });
     }),
     end: whileUnderway((run, now) => {
