@@ -1,6 +1,6 @@
 import type { Entitlement } from "@/lib/rules/access";
 import { openEntitlement } from "@/lib/state/entitlement";
-import { createTestDevice, flushWrites } from "@/test/storage/support/testDevice";
+import { createTestDevice, flushWrites, hangForever } from "@/test/storage/support/testDevice";
 
 jest.useFakeTimers();
 
@@ -22,7 +22,7 @@ function createSecureDevice(initial?: Entitlement) {
   };
   async function injectFault(fault: "reject" | "hang" | undefined) {
     if (fault === "reject") throw new Error("Injected secure storage failure.");
-    if (fault === "hang") await new Promise(() => undefined);
+    if (fault === "hang") await hangForever();
   }
   const secureStorage = {
     async getItem() {

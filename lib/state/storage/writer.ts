@@ -32,8 +32,6 @@ export function createWriter(): Writer {
       await job.run();
       queue = queue.filter((queued) => queued !== job);
     } catch {
-      const isSuperseded = queue.some((queued) => queued !== job && queued.key === job.key);
-      if (isSuperseded) queue = queue.filter((queued) => queued !== job);
       status$.set("failing");
     }
     clearTimeout(stallTimer);
@@ -63,8 +61,10 @@ export function createWriter(): Writer {
   return {
     status$,
     enqueue(key, run) {
+      // If the running job fails, its retry would overwrite this newer job's data.
+      if (runningJob?.key === key) queue = queue.filter((queued) => queued !== runningJob);
       const job = { key, isBarrier: false, run };
-      const waitingIndex = queue.findIndex((queued) => queued.key === key && queued !== runningJob);
+      const waitingIndex = queue.findIndex((queued) => queued.key === key);
       if (waitingIndex === -1) queue.push(job);
       else queue[waitingIndex] = job;
       void drainQueue();

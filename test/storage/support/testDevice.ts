@@ -14,6 +14,10 @@ export type TestApp = Awaited<ReturnType<TestDevice["launchApp"]>>;
 
 export const START_TIME = Date.UTC(2027, 2, 10, 10);
 
+export function hangForever() {
+  return new Promise<never>(() => undefined);
+}
+
 /**
  * The real state and writer over an in-memory disk with fault injection. Requires Jest's fake
  * timers: reads resolve at once, and each write takes `faults.getLatencyMs()` of fake time.
@@ -30,6 +34,7 @@ export function createTestDevice(initialEntries: Record<string, string> = {}) {
     rejectedWriteEffect: "lost" as WriteEffect,
   };
   const faults = { ...noFaults };
+  let killCount = 0;
 
   function applyWrite({ key, value }: StorageCall, effect: WriteEffect) {
     if (effect === "lost") return;
@@ -38,7 +43,7 @@ export function createTestDevice(initialEntries: Record<string, string> = {}) {
   }
 
   async function runRead<Result>(call: StorageCall, result: Result) {
-    if (faults.shouldHang(call)) await new Promise(() => undefined);
+    if (faults.shouldHang(call)) await hangForever();
     if (faults.shouldReject(call)) throw new Error(`Injected ${call.method} failure.`);
     return result;
   }
@@ -53,15 +58,22 @@ export function createTestDevice(initialEntries: Record<string, string> = {}) {
     if (isRejected) throw new Error(`Injected ${call.method} failure.`);
   }
 
-  const storage: Storage = {
-    getAllKeys: () => runRead({ method: "getAllKeys", key: "" }, [...disk.keys()]),
-    getItem: (key) => runRead({ method: "getItem", key }, disk.get(key) ?? null),
-    setItem: (key, value) => runWrite({ method: "setItem", key, value }),
-    removeItem: (key) => runWrite({ method: "removeItem", key }),
-  };
+  /** A write that a killed app starts from a pending microtask never reaches the disk. */
+  function connectStorage(): Storage {
+    const killCountAtLaunch = killCount;
+    const writeIfAlive = (call: StorageCall) =>
+      killCount === killCountAtLaunch ? runWrite(call) : hangForever();
+    return {
+      getAllKeys: () => runRead({ method: "getAllKeys", key: "" }, [...disk.keys()]),
+      getItem: (key) => runRead({ method: "getItem", key }, disk.get(key) ?? null),
+      setItem: (key, value) => writeIfAlive({ method: "setItem", key, value }),
+      removeItem: (key) => writeIfAlive({ method: "removeItem", key }),
+    };
+  }
 
   /** Clearing the timers stops the in-flight write and every retry, as process death does. */
   function killApp(effect: WriteEffect = "lost") {
+    killCount += 1;
     jest.clearAllTimers();
     for (const call of inFlightWrites) applyWrite(call, effect);
     inFlightWrites.clear();
@@ -71,7 +83,7 @@ export function createTestDevice(initialEntries: Record<string, string> = {}) {
   async function launchApp() {
     killApp();
     writeLog.length = 0;
-    const record = await openRecord(storage, clock);
+    const record = await openRecord(connectStorage(), clock);
     return {
       ...record,
       timing: createTiming(record.sessions$, clock),
