@@ -36,10 +36,10 @@ export function wordCount(body: string): number {
   return body.split(/\s+/).filter((word) => /\w/.test(word)).length;
 }
 
-export function readMinutes(body: string): number {
+function getReadMinutes(body: string): number {
   return Math.ceil(wordCount(body) / WORDS_A_MINUTE);
 }
 
 export function readingTimeText({ body }: Article): string {
-  return `${readMinutes(body)} min read`;
+  return `${getReadMinutes(body)} min read`;
 }

@@ -8,7 +8,7 @@ import { logEntries, type LogEntry } from "./log";
 import { isActive, type LabourSession, MAX_SENSATION, timingSince, timingUntil } from "./session";
 import { breakText, CARE_TEAM_FOOTER, outcomeText, sessionSpanText } from "./wording";
 
-export type SummaryContext = { wall: Wall; fullAccess: boolean; pregnancy?: Pregnancy };
+type SummaryContext = { wall: Wall; fullAccess: boolean; pregnancy?: Pregnancy };
 
 /** How an ended session went, in the same form as the facts for a call. */
 export function closingFacts(session: LabourSession, wall: Wall): Fact[] {
