@@ -45,6 +45,8 @@ export function Glide({ span, poseAt, steady, style, ...view }: Props): ReactEle
   };
   return (
     <Animated.View
+      // Android restores a stale style when an animation is detached, so pausing remounts the view.
+      key={span.frozenAt === undefined ? "running" : "paused"}
       style={[style, poseAt(steady ? progress : breathAt(progress)), motion]}
       {...view}
     />

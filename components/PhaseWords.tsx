@@ -30,7 +30,7 @@ export function PhaseWords({ phase, count, size }: Props): ReactElement {
   }, [phase]);
   return (
     <View style={[StyleSheet.absoluteFill, styles.centre]}>
-      <View aria-live="polite">
+      <View aria-live="polite" collapsable={false}>
         <Text
           testID="phase-label"
           variant={size < SMALL_CIRCLE ? "stat" : "title"}

@@ -25,7 +25,13 @@ export function Scrim({ children, style }: Props): ReactElement {
     <Animated.View
       style={[StyleSheet.absoluteFill, { backgroundColor, paddingTop }, style, FADE_IN]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={dismiss}
+        style={StyleSheet.absoluteFill}
+      />
       {children}
     </Animated.View>
   );

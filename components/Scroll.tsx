@@ -19,29 +19,37 @@ type Props = {
   focusable?: boolean;
 };
 
-/** A padded column that scrolls when it must, and keeps the field that she is typing in in view. */
+/** A padded, scrolling column that keeps the focused text input above the keyboard. */
 export function Scroll({ children, style, focusable }: Props): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const typing = useKeyboardOpen();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const viewportHeight = useRef(0);
+  const isKeyboardOpen = useKeyboardOpen();
 
-  const revealField = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (!typing || !content.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y, _w, height) => {
-      scroller.current?.scrollTo({ y: Math.max(0, y + height + SPACE.xxl - layout.height) });
+  const scrollToFocusedInput = (): void => {
+    if (!isKeyboardOpen || !contentRef.current) return;
+    const input = TextInput.State.currentlyFocusedInput();
+    input?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offset = top + height + SPACE.xxl - viewportHeight.current;
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, offset) });
     });
+  };
+  const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+    viewportHeight.current = nativeEvent.layout.height;
+    scrollToFocusedInput();
   };
 
   return (
     <ScrollView
-      ref={scroller}
+      ref={scrollViewRef}
       tabIndex={focusable ? 0 : undefined}
-      onLayout={revealField}
+      onLayout={handleLayout}
+      onContentSizeChange={scrollToFocusedInput}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       contentContainerStyle={styles.grow}
     >
-      <View ref={content} collapsable={false} style={[styles.grow, styles.column, style]}>
+      <View ref={contentRef} collapsable={false} style={[styles.grow, styles.column, style]}>
         {children}
       </View>
     </ScrollView>

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, use, useRef } from "react";
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -22,13 +23,15 @@ type Props = Omit<PressableProps, "style" | "children" | "onPress"> & {
 };
 
 /** The base of every control: named, large enough for a thumb, and giving a little when pressed. */
-export function Tappable({ label, locked, onPress, style, ...rest }: Props): ReactElement {
+export function Tappable(props: Props): ReactElement {
+  const { label, role = "button", locked, onPress, style, ...rest } = props;
   const view = useRef<View>(null);
   const rememberOpener = use(OpenerContext);
   return (
     <Pressable
       ref={view}
-      role="button"
+      // iOS has no trait for "tab", so VoiceOver would read a tab as static text.
+      role={Platform.OS === "ios" && role === "tab" ? "button" : role}
       aria-label={locked ? `${label}, locked` : label}
       onPress={() => {
         rememberOpener?.(view);

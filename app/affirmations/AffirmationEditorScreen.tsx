@@ -5,7 +5,6 @@ import { Button } from "@/components/Button";
 import { Confirmation } from "@/components/Confirmation";
 import { Field } from "@/components/Field";
 import { Header } from "@/components/Header";
-import { Message } from "@/components/Message";
 import { Pill, Pills } from "@/components/Pills";
 import { RoundButton } from "@/components/RoundButton";
 import { Screen } from "@/components/Screen";
@@ -87,6 +86,7 @@ export function AffirmationEditorScreen({ route }: RouteProps<"AffirmationEditor
           multiline
           autoFocus
           value={draft.text}
+          error={refusal}
           onChangeText={(text) => revise({ text })}
           style={styles.field}
         />
@@ -113,7 +113,6 @@ export function AffirmationEditorScreen({ route }: RouteProps<"AffirmationEditor
         </Pills>
       </Scroll>
       <Footer>
-        <Message colour="error" centred text={refusal} />
         <Button label="Save" locked={locked} onPress={locked ? showPaywall : save} />
       </Footer>
     </Screen>

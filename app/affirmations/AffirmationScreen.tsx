@@ -17,6 +17,7 @@ import { type Affirmation, type AffirmationTheme, isLengthy } from "@/lib/rules/
 
 import { DeleteAffirmation } from "./DeleteAffirmation";
 import { Heart } from "./Heart";
+import { WaveBackground } from "./WaveBackground";
 import { GoBack } from "../navigation/GoBack";
 import type { RouteProps } from "../navigation/routes";
 import { useLocks } from "../paywall/useLocks";
@@ -61,6 +62,7 @@ export function AffirmationScreen({ route }: RouteProps<"Affirmation">): ReactEl
       cover={deleting && <DeleteAffirmation affirmationId={id} />}
       onDismiss={() => setDeleting(false)}
     >
+      <WaveBackground accent={emblem.accent} />
       <Header
         title={theme ? THEME_NAMES[theme] : "Your own words"}
         action={<Heart affirmationId={id} />}

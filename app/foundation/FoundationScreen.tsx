@@ -33,7 +33,8 @@ function Exercises(): ReactElement {
           leading={<IconDisc icon={exercise.icon} accent={exercise.accent} />}
           title={exercise.name}
           lines={[
-            `${exercise.purpose} · ${lengthText(planSeconds(pelvicPlan(exercise)))}`,
+            lengthText(planSeconds(pelvicPlan(exercise))),
+            exercise.purpose,
             timesToday(logs, exercise.id, today),
           ].filter((line) => line !== undefined)}
           locked={locked && !exercise.free}

@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { Bullets } from "@/components/Bullets";
 import { Card } from "@/components/Card";
-import { RoundPicture } from "@/components/Picture";
+import { Picture } from "@/components/Picture";
 import type { GuidePictureProps } from "@/components/practice/PracticeGuide";
 import { PracticeIntro } from "@/components/practice/PracticeIntro";
 import { PracticeScreen } from "@/components/practice/PracticeScreen";
 import { EXERCISES, PELVIC_GUIDANCE } from "@/constants/content/exercises";
 import { ARTICLE_PICTURES } from "@/constants/pictures";
-import { SPACE } from "@/constants/theme";
+import { CORNER, SPACE } from "@/constants/theme";
 import { byId } from "@/lib/rules/byId";
 import { counted, lengthText } from "@/lib/rules/durations";
 import { pelvicPlan } from "@/lib/rules/exercises";
@@ -18,6 +18,8 @@ import { planSeconds } from "@/lib/rules/practice";
 import { CountdownRing } from "./CountdownRing";
 import { ElevatorGauge } from "./ElevatorGauge";
 import type { RouteProps } from "../navigation/routes";
+
+const PICTURE_ASPECT_RATIO = 7 / 4;
 
 export function PelvicSessionScreen({ route }: RouteProps<"PelvicSession">): ReactElement {
   const exercise = byId(EXERCISES, route.params.exerciseId);
@@ -37,7 +39,10 @@ export function PelvicSessionScreen({ route }: RouteProps<"PelvicSession">): Rea
     <PracticeScreen title={exercise.name} wash="sage" plan={plan} drawPicture={drawPicture}>
       <PracticeIntro
         drawPicture={(size) => (
-          <RoundPicture of={ARTICLE_PICTURES["meeting-your-pelvic-floor"]} size={size} />
+          <Picture
+            of={ARTICLE_PICTURES["meeting-your-pelvic-floor"]}
+            style={[styles.picture, { maxWidth: size * PICTURE_ASPECT_RATIO }]}
+          />
         )}
         heading={`${counted(plan.rounds, "repetition")} · ${lengthText(planSeconds(plan))}`}
         about={exercise.about}
@@ -50,5 +55,6 @@ export function PelvicSessionScreen({ route }: RouteProps<"PelvicSession">): Rea
 }
 
 const styles = StyleSheet.create({
+  picture: { width: "100%", aspectRatio: PICTURE_ASPECT_RATIO, borderRadius: CORNER.card },
   sideBySide: { flexDirection: "row", alignItems: "center", gap: SPACE.xl },
 });

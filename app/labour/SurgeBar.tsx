@@ -34,13 +34,14 @@ export function SurgeBar({ below = 0 }: { below?: number }): ReactElement | null
         </Text>
         {last && (
           <Text variant="small" colour="onButton" maxFontSizeMultiplier={1.2}>
+            {!open && "Last began "}
             <RunningTime
               since={last.startAt}
               variant="small"
               colour="onButton"
               maxFontSizeMultiplier={1.2}
             />
-            {open ? " so far" : " since last began"}
+            {open ? " so far" : " ago"}
           </Text>
         )}
       </Tappable>

@@ -23,6 +23,9 @@ import { SettingsScreen } from "../settings/SettingsScreen";
 
 const Stack = createNativeStackNavigator<Routes>();
 
+// On iOS 26 the full-screen back gesture would capture slider drags and end a practice by accident.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** Any sign of earlier use counts, so that lost preferences never put onboarding in her way. */
 function useFirstLaunch(): boolean {
   const { sessions$, unreadable$ } = useStore();
@@ -42,7 +45,7 @@ export function Navigation(): ReactElement {
       theme={{ ...DefaultTheme, dark: isNight, colors }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {firstLaunch ? (
           <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         ) : (

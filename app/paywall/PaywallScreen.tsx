@@ -94,7 +94,7 @@ export function PaywallScreen({ navigation, route }: RouteProps<"Paywall">): Rea
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 7 / 3, borderRadius: CORNER.card },
+  picture: { flexGrow: 1, minHeight: 120, maxHeight: 200, borderRadius: CORNER.card },
   offer: { gap: SPACE.xs, paddingTop: SPACE.xs },
   ticked: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   words: { flex: 1 },

@@ -51,7 +51,12 @@ function DetailSheet({ pref, purpose, input, check, onSaved }: Props): ReactElem
   };
 
   return (
-    <Sheet arrival="spoken" title={input.label} subtitle={purpose}>
+    <Sheet
+      arrival="spoken"
+      title={input.label}
+      subtitle={purpose}
+      footer={<Button look="tinted" label="Save" onPress={save} />}
+    >
       <Field
         {...input}
         labelHidden
@@ -61,7 +66,6 @@ function DetailSheet({ pref, purpose, input, check, onSaved }: Props): ReactElem
         onChangeText={draft.setText}
         onSubmitEditing={save}
       />
-      <Button look="tinted" label="Save" onPress={save} />
     </Sheet>
   );
 }

@@ -14,12 +14,12 @@ const OWN_WORDS = [
 ];
 
 const PRACTICE = [
-  { daysAgo: 6, kind: "breathing", refId: "box", roundsDone: 6, durationSec: 96 },
-  { daysAgo: 4, kind: "breathing", refId: "4-7-8", roundsDone: 6, durationSec: 114 },
-  { daysAgo: 3, kind: "pelvic", refId: "elevator", roundsDone: 3, durationSec: 84 },
-  { daysAgo: 1, kind: "breathing", refId: "surge", roundsDone: 12, durationSec: 120 },
-  { daysAgo: 0, kind: "pelvic", refId: "slow-kegels", roundsDone: 10, durationSec: 100 },
-  { daysAgo: 0, kind: "breathing", refId: "box", roundsDone: 10, durationSec: 160 },
+  { hoursAgo: 126.4, kind: "breathing", refId: "box", roundsDone: 6, durationSec: 96 },
+  { hoursAgo: 77.1, kind: "breathing", refId: "4-7-8", roundsDone: 6, durationSec: 114 },
+  { hoursAgo: 64.7, kind: "pelvic", refId: "elevator", roundsDone: 3, durationSec: 84 },
+  { hoursAgo: 6.3, kind: "breathing", refId: "surge", roundsDone: 12, durationSec: 120 },
+  { hoursAgo: 5.9, kind: "pelvic", refId: "slow-kegels", roundsDone: 10, durationSec: 100 },
+  { hoursAgo: 2.7, kind: "breathing", refId: "box", roundsDone: 10, durationSec: 160 },
 ] as const;
 
 /** Surges that grow longer, stronger and closer together, none quite like the last. */
@@ -61,9 +61,9 @@ export function addSampleData(record: HerRecord, now: number): void {
     favouriteIds: ["calm-01", "surge-01"],
   });
   record.practice$.set(
-    PRACTICE.map(({ daysAgo, ...log }) => ({
+    PRACTICE.map(({ hoursAgo, ...log }) => ({
       id: newId(now),
-      startedAt: now - daysAgo * DAY,
+      startedAt: now - Math.round(hoursAgo * HOUR),
       ...log,
     })),
   );

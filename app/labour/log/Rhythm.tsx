@@ -10,12 +10,16 @@ import { type Wave, wavesBetween } from "@/lib/rules/labour/rhythm";
 import type { Surge } from "@/lib/rules/labour/session";
 
 const WIDTH = 3600;
-const HEIGHT = 40;
+const HEIGHT = 34;
+// At true scale a one-minute surge is a 5 px spike. Surges 3 minutes apart still do not overlap.
+const WAVE_WIDTH_SCALE = 1.5;
 
-function outline({ centre, width, height }: Wave): string {
-  const half = width * WIDTH;
-  const slope = (rise: number): string => `c${half / 2} 0 ${half / 2} ${rise} ${half} ${rise}`;
-  return `M${centre * WIDTH - half} ${HEIGHT}${slope(-height * HEIGHT)}${slope(height * HEIGHT)}z`;
+function buildWavePath({ centre, width, height }: Wave): string {
+  const halfWidth = width * WIDTH * WAVE_WIDTH_SCALE;
+  const buildSlope = (deltaY: number): string =>
+    `c${halfWidth / 2} 0 ${halfWidth / 2} ${deltaY} ${halfWidth} ${deltaY}`;
+  const peak = height * HEIGHT;
+  return `M${centre * WIDTH - halfWidth} ${HEIGHT}${buildSlope(-peak)}${buildSlope(peak)}z`;
 }
 
 export type Edge = { at: number; label: string };
@@ -46,7 +50,9 @@ export function Rhythm({
         preserveAspectRatio="none"
       >
         <Path d={`M0 ${HEIGHT}h${WIDTH}v-1H0z`} fill={wave} fillOpacity={0.4} />
-        {waves.length > 0 && <Path d={waves.map(outline).join("")} fill={wave} fillOpacity={0.8} />}
+        {waves.length > 0 && (
+          <Path d={waves.map(buildWavePath).join("")} fill={wave} fillOpacity={0.8} />
+        )}
       </Svg>
       <View style={styles.edges}>
         {[from, to].map(({ label }, index) => (

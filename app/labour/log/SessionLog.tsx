@@ -1,13 +1,11 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { LinearGradient } from "expo-linear-gradient";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { StyleSheet } from "react-native";
 
+import { BottomFade } from "@/components/BottomFade";
 import { List } from "@/components/List";
 import { SPACE } from "@/constants/theme";
 import { useFullAccess } from "@/lib/hooks/useAccess";
 import { useUses24Hours } from "@/lib/hooks/useStore";
-import { usePalette } from "@/lib/hooks/useTheme";
 import { logEntries, type LogEntry } from "@/lib/rules/labour/log";
 import { type LabourSession, openSurge } from "@/lib/rules/labour/session";
 
@@ -20,7 +18,6 @@ type Props = { session: LabourSession; header: ReactNode; show: ShowSheet };
 
 /** A session's surges and notes, newest first, for the tracker and for a past session. */
 export function SessionLog({ session, header, show }: Props): ReactElement {
-  const { groundClear, ground } = usePalette();
   const locked = !useFullAccess();
   const uses24Hours = useUses24Hours();
   const list = useRef<FlashListRef<LogEntry>>(null);
@@ -61,18 +58,7 @@ export function SessionLog({ session, header, show }: Props): ReactElement {
           </>
         }
       />
-      <LinearGradient colors={[groundClear, ground]} style={styles.fade} />
+      <BottomFade height={SPACE.xl} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fade: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: SPACE.xl,
-    pointerEvents: "none",
-  },
-});

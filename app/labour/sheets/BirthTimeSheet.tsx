@@ -12,13 +12,16 @@ export function BirthTimeSheet({ session }: { session: LabourSession }): ReactEl
   const { editing } = useStore();
   const { dismiss } = useCover();
   return (
-    <Sheet title="Time of birth" subtitle="Few people reach for a phone at that moment.">
+    <Sheet
+      title="Time of birth"
+      subtitle="Few people reach for a phone at that moment."
+      footer={<Button label="Done" onPress={dismiss} />}
+    >
       <MomentStepper
         label="Born at"
         at={timingUntil(session)}
         onChange={(at) => editing.setBirthTime(session, at)}
       />
-      <Button label="Done" onPress={dismiss} />
     </Sheet>
   );
 }

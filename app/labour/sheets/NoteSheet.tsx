@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { useCover } from "@/components/cover";
 import { Pill, Pills } from "@/components/Pills";
+import { RoundButton } from "@/components/RoundButton";
 import { Sheet } from "@/components/Sheet";
 import { SPACE } from "@/constants/theme";
 import { useStore } from "@/lib/hooks/useStore";
@@ -45,16 +46,28 @@ export function NoteSheet({ sessionId, original }: Props): ReactElement {
     revise({ ...note, at });
     return undefined;
   };
-  const remove = (saved: SessionNote): void => {
+  const deleteNote = (saved: SessionNote): void => {
     dismiss();
     editing.deleteNote(note.text ? note : saved);
   };
 
   return (
-    <Sheet title={original ? "Your note" : "Add Note"}>
-      {original ? (
-        <Button look="plain" label="Delete Note" onPress={() => remove(original)} />
-      ) : (
+    <Sheet
+      title={original ? "Your note" : "Add Note"}
+      headerAction={
+        original && (
+          <RoundButton
+            label="Delete Note"
+            icon="trash-outline"
+            onPress={() => deleteNote(original)}
+          />
+        )
+      }
+      footer={
+        <Button look="tinted" label="Save" onPress={error ? () => setSaveTried(true) : dismiss} />
+      }
+    >
+      {!original && (
         <Pills>
           {MILESTONES.map((milestone) => (
             <Pill
@@ -68,7 +81,6 @@ export function NoteSheet({ sessionId, original }: Props): ReactElement {
       )}
       <NoteField {...field} error={saveTried ? error : field.error} />
       <MomentStepper label="Time" at={note.at} onChange={setTime} />
-      <Button look="tinted" label="Save" onPress={error ? () => setSaveTried(true) : dismiss} />
     </Sheet>
   );
 }

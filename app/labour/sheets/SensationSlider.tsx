@@ -97,7 +97,8 @@ export function SensationSlider({
       testID="sensation"
       accessible
       tabIndex={0}
-      role="slider"
+      // `role="slider"` maps to no iOS trait, so VoiceOver could not adjust the value.
+      accessibilityRole="adjustable"
       aria-label="Sensation"
       aria-valuemin={value === undefined ? 0 : MIN_SENSATION}
       aria-valuemax={MAX_SENSATION}

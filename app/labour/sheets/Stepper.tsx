@@ -1,9 +1,10 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Pill, Pills } from "@/components/Pills";
 import { Text } from "@/components/Text";
 import { SPACE } from "@/constants/theme";
+import { announce } from "@/lib/device/screenReader";
 import { lengthText, SECOND, spokenLength } from "@/lib/rules/durations";
 
 const DIRECTIONS = { time: ["earlier", "later"], length: ["shorter", "longer"] } as const;
@@ -19,13 +20,18 @@ type Props = {
 
 export function Stepper({ label, value, of, steps: [small, large], onStep }: Props): ReactElement {
   const [down, up] = DIRECTIONS[of];
+  const previousValue = useRef(value);
+  useEffect(() => {
+    if (value !== previousValue.current) announce(`${label} ${value}`);
+    previousValue.current = value;
+  }, [label, value]);
   return (
     <View role="group" aria-label={label} style={styles.stepper}>
       <View style={styles.reading}>
         <Text variant="overline" colour="quiet">
           {label}
         </Text>
-        <Text aria-live="polite" variant="stat" style={styles.value}>
+        <Text variant="stat" style={styles.value}>
           {value}
         </Text>
       </View>
@@ -45,7 +51,7 @@ export function Stepper({ label, value, of, steps: [small, large], onStep }: Pro
 }
 
 const styles = StyleSheet.create({
-  stepper: { gap: SPACE.xs },
+  stepper: { gap: SPACE.sm },
   reading: {
     flexDirection: "row",
     flexWrap: "wrap",

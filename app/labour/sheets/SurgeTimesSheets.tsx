@@ -68,7 +68,16 @@ export function AdjustTimesSheet({
   };
 
   return (
-    <Sheet title="Adjust times">
+    <Sheet
+      title="Adjust times"
+      footer={
+        <Button
+          look="tinted"
+          label={refused ? "Drop that change" : "Done"}
+          onPress={() => show({ kind: "surge", surgeId: surge.id })}
+        />
+      }
+    >
       <TimeSteppers session={session} draft={draft} refusal={refused?.reason} onChange={change} />
       <RowGroup>
         <SwitchRow
@@ -88,11 +97,6 @@ export function AdjustTimesSheet({
           />
         )}
       </RowGroup>
-      <Button
-        look="tinted"
-        label={refused ? "Drop that change" : "Done"}
-        onPress={() => show({ kind: "surge", surgeId: surge.id })}
-      />
     </Sheet>
   );
 }
@@ -116,9 +120,12 @@ export function MissedSurgeSheet({ session }: { session: LabourSession }): React
   };
 
   return (
-    <Sheet title="Add a missed surge" subtitle="Here is a guess. Roughly right is fine.">
+    <Sheet
+      title="Add a missed surge"
+      subtitle="Here is a guess. Roughly right is fine."
+      footer={<Button look="tinted" label="Add surge" onPress={add} />}
+    >
       <TimeSteppers session={session} draft={draft} refusal={refusal} onChange={change} />
-      <Button look="tinted" label="Add surge" onPress={add} />
     </Sheet>
   );
 }

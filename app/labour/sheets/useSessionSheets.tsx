@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactElement, useCallback, useState } from "react";
 
 import { findRow } from "@/lib/rules/labour/figures";
 import type { LabourSession } from "@/lib/rules/labour/session";
@@ -54,14 +55,20 @@ type SessionSheets = { cover: ReactElement | undefined; show: ShowSheet; close()
 export function useSessionSheets(session: LabourSession): SessionSheets {
   const [sheet, setSheet] = useState<SessionSheet>();
   const { locked, showPaywall } = useLocks();
-  // A locked note waits unseen behind the Paywall, so that a purchase lands in it.
-  const shown = locked && sheet?.kind === "note" ? undefined : sheet;
+  // A locked note sheet stays pending while the Paywall is open, so that a purchase reveals it.
+  const visibleSheet = locked && sheet?.kind === "note" ? undefined : sheet;
+  // Returning without a purchase cancels the pending sheet.
+  useFocusEffect(
+    useCallback(() => {
+      if (locked) setSheet((current) => (current?.kind === "note" ? undefined : current));
+    }, [locked]),
+  );
   const show: ShowSheet = (next) => {
     setSheet(next);
     if (locked && next.kind === "note") showPaywall();
   };
   return {
-    cover: shown && viewOf(shown, { session, show }),
+    cover: visibleSheet && viewOf(visibleSheet, { session, show }),
     show,
     close: () => setSheet(undefined),
   };

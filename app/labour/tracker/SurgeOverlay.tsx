@@ -67,6 +67,6 @@ export function SurgeOverlay({ surge, surgesBefore, covered }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  stage: { justifyContent: "center", gap: SPACE.sm },
+  stage: { justifyContent: "center", gap: SPACE.sm, paddingTop: SPACE.xs },
   breath: { alignItems: "center", gap: SPACE.sm },
 });

@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RoundButton } from "@/components/RoundButton";
+import { MagicTapView } from "@/lib/device/MagicTapView";
 import { useStayAwake } from "@/lib/hooks/useStayAwake";
 import { useSurgeControl } from "@/lib/hooks/useSurgeControl";
 import type { LabourSession } from "@/lib/rules/labour/session";
@@ -24,7 +25,7 @@ export function Tracker({ session }: { session: LabourSession }): ReactElement {
   useStayAwake(true);
 
   return (
-    <View collapsable={false} onMagicTap={press} style={styles.fill}>
+    <MagicTapView onMagicTap={press} style={styles.fill}>
       {open && <SurgeCues startAt={open.startAt} />}
       <TabScreen
         actions={
@@ -49,7 +50,7 @@ export function Tracker({ session }: { session: LabourSession }): ReactElement {
           />
         </View>
       </TabScreen>
-    </View>
+    </MagicTapView>
   );
 }
 

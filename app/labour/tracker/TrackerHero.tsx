@@ -2,9 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { HeroCard } from "@/components/Card";
+import { Picture } from "@/components/Picture";
 import { Text } from "@/components/Text";
+import { PICTURES } from "@/constants/pictures";
 import { SPACE } from "@/constants/theme";
 import { useWall } from "@/lib/hooks/useClock";
+import { useShortScreen } from "@/lib/hooks/useTheme";
 import { HOUR } from "@/lib/rules/durations";
 import type { Surge } from "@/lib/rules/labour/session";
 
@@ -12,7 +15,7 @@ import { AveragesBlock } from "../log/AveragesBlock";
 import { Rhythm } from "../log/Rhythm";
 import { RunningTime } from "../RunningTime";
 
-function LastHour({ surges }: { surges: readonly Surge[] }): ReactElement {
+function LastHourChart({ surges }: { surges: readonly Surge[] }): ReactElement {
   const { now } = useWall();
   return (
     <Rhythm
@@ -23,30 +26,43 @@ function LastHour({ surges }: { surges: readonly Surge[] }): ReactElement {
   );
 }
 
+function FirstSurgePrompt(): ReactElement {
+  return (
+    <View style={styles.prompt}>
+      {!useShortScreen() && <Picture of={PICTURES.welcomeCompanion} style={styles.picture} />}
+      <Text variant="stat">Here when you need it</Text>
+      <Text colour="soft">Tap the big button as a surge begins, and again as it fades.</Text>
+    </View>
+  );
+}
+
 type Props = { surges: readonly Surge[]; hidden: boolean };
 
 export function TrackerHero({ surges, hidden }: Props): ReactElement {
-  const last = surges.at(-1);
+  const lastSurge = surges.at(-1);
+  // The compact layout keeps the newest row visible above the surge button.
+  const isCompact = useShortScreen();
   return (
-    <HeroCard style={styles.card}>
-      {last ? (
+    <HeroCard style={[styles.card, isCompact && styles.compactCard]}>
+      {lastSurge ? (
         <View>
           <Text variant="overline" colour="quiet">
-            {last.endAt === undefined ? "This surge so far" : "Since the last surge began"}
+            {lastSurge.endAt === undefined ? "This surge so far" : "Since the last surge began"}
           </Text>
-          <RunningTime
-            since={last.startAt}
-            hidden={hidden}
-            variant="clock"
-            maxFontSizeMultiplier={1.2}
-          />
-          <LastHour surges={surges} />
+          <View style={isCompact && styles.compactRow}>
+            <RunningTime
+              since={lastSurge.startAt}
+              hidden={hidden}
+              variant={isCompact ? "hero" : "clock"}
+              maxFontSizeMultiplier={1.2}
+            />
+            <View style={isCompact && styles.compactChart}>
+              <LastHourChart surges={surges} />
+            </View>
+          </View>
         </View>
       ) : (
-        <View style={styles.welcome}>
-          <Text variant="title">Here when you need it</Text>
-          <Text colour="soft">Tap the big button as a surge begins, and again as it fades.</Text>
-        </View>
+        <FirstSurgePrompt />
       )}
       <AveragesBlock surges={surges} />
     </HeroCard>
@@ -55,5 +71,9 @@ export function TrackerHero({ surges, hidden }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
-  welcome: { gap: SPACE.xs, paddingBottom: SPACE.sm },
+  compactCard: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  compactRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.md },
+  compactChart: { flexGrow: 1, flexBasis: 110 },
+  prompt: { gap: SPACE.xs, paddingBottom: SPACE.sm },
+  picture: { height: 220, margin: -SPACE.gutter, marginBottom: SPACE.md },
 });
