@@ -3,11 +3,13 @@ process.env.TZ = "Asia/Kolkata";
 
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
-const phone = (platform) => ({
+const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: "react-native-worklets/jest/resolver",
   testMatch: ["<rootDir>/test/screens/**/*.test.tsx"],
+  setupFilesAfterEnv: ["<rootDir>/test/screens/support/setup.ts"],
+  transform: { "\\.wav$": "<rootDir>/test/screens/support/soundTransformer.js" },
   moduleNameMapper,
 });
 
@@ -19,7 +21,7 @@ module.exports = {
       testMatch: ["<rootDir>/test/**/*.test.ts"],
       moduleNameMapper,
     },
-    phone("ios"),
-    phone("android"),
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
   ],
 };

@@ -29,6 +29,7 @@ function IosDatePicker({ title, initial, onPick }: DatePickerProps): ReactElemen
   return (
     <Sheet title={title}>
       <DateTimePicker
+        testID="date-picker"
         mode="date"
         display="spinner"
         value={date}
