@@ -68,7 +68,7 @@ const useStyles = themedStyles((palette) => ({
   filled: { minHeight: SIZE.button, backgroundColor: palette.button },
   tinted: { minHeight: SIZE.button, backgroundColor: palette.terracottaTint },
   plain: {},
-  inRow: { flexGrow: 1, minWidth: "36%", maxWidth: "100%", paddingHorizontal: SPACE.md },
+  inRow: { flexGrow: 1, minWidth: "42%", maxWidth: "100%", paddingHorizontal: SPACE.md },
   label: { flexShrink: 1 },
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.md },
 }));

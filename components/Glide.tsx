@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import Animated, { cubicBezier, Easing } from "react-native-reanimated";
 
+import type { Clock } from "@/lib/device/clock";
 import type { Span } from "@/lib/hooks/useGuide";
 import { useStore } from "@/lib/hooks/useStore";
 
@@ -23,10 +24,15 @@ const BREATH = [0.37, 0, 0.63, 1] as const;
 const BREATH_TIMING = cubicBezier(...BREATH);
 const breathAt = Easing.bezierFn(...BREATH);
 
-/** How far into a span it was when the span began, froze or resumed. */
-export function useHeadStart({ beganAt, frozenAt }: Span): number {
+// Not inlined: React Compiler would cache `clock.now()` on its own, across changes of `beganAt`.
+function getElapsedMs(clock: Clock, beganAt: number, frozenAt: number | undefined): number {
+  return (frozenAt ?? clock.now()) - beganAt;
+}
+
+/** Milliseconds since `beganAt`, sampled each time the span starts, pauses or resumes. */
+export function useAnimationOffset({ beganAt, frozenAt }: Span): number {
   const { clock } = useStore();
-  return useMemo(() => (frozenAt ?? clock.now()) - beganAt, [clock, beganAt, frozenAt]);
+  return useMemo(() => getElapsedMs(clock, beganAt, frozenAt), [clock, beganAt, frozenAt]);
 }
 
 /**
@@ -34,12 +40,12 @@ export function useHeadStart({ beganAt, frozenAt }: Span): number {
  * A negative delay joins the span wherever the clock says that it is.
  */
 export function Glide({ span, poseAt, steady, style, ...view }: Props): ReactElement {
-  const headStart = useHeadStart(span);
-  const progress = Math.min(1, Math.max(0, headStart / span.durationMs));
+  const offsetMs = useAnimationOffset(span);
+  const progress = Math.min(1, Math.max(0, offsetMs / span.durationMs));
   const motion = span.frozenAt === undefined && {
     animationName: { from: poseAt(0), to: poseAt(1) },
     animationDuration: span.durationMs,
-    animationDelay: -headStart,
+    animationDelay: -offsetMs,
     animationTimingFunction: steady ? ("linear" as const) : BREATH_TIMING,
     animationFillMode: "both" as const,
   };

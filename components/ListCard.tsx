@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import { themedStyles } from "@/lib/hooks/useTheme";
+import { themedStyles, useHasRoomForIcons } from "@/lib/hooks/useTheme";
 
 import { cardSurface } from "./Card";
 import { Icon } from "./Icon";
@@ -22,6 +22,7 @@ type Props = {
 
 export function ListCard({ leading, title, lines, locked, onPress, action }: Props): ReactElement {
   const styles = useStyles();
+  const hasRoomForIcons = useHasRoomForIcons();
   return (
     <View style={styles.card}>
       <Tappable
@@ -30,7 +31,7 @@ export function ListCard({ leading, title, lines, locked, onPress, action }: Pro
         onPress={onPress}
         style={styles.main}
       >
-        {leading}
+        {hasRoomForIcons && leading}
         <View style={styles.words}>
           <Text variant="subheading">{title}</Text>
           {lines.map((line) => (

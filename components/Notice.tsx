@@ -14,7 +14,7 @@ export function Notice({ text, accent = "honey", action }: Props): ReactElement 
   const backgroundColor = usePalette()[`${accent}Tint`];
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <View style={styles.words}>
+      <View style={styles.message}>
         <Message text={text} colour={accent} />
       </View>
       {action && <Button look="plain" {...action} />}
@@ -23,6 +23,19 @@ export function Notice({ text, accent = "honey", action }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: "row", alignItems: "center", borderRadius: CORNER.field },
-  words: { flex: 1, paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: SPACE.md },
+  notice: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    borderRadius: CORNER.field,
+  },
+  // Below `flexBasis`, as with large text, the action wraps onto its own line.
+  message: {
+    flexGrow: 1,
+    flexBasis: "45%",
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.md,
+  },
 });

@@ -1,7 +1,7 @@
 import { type BrowserContextOptions, chromium } from "@playwright/test";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { holdAnimations } from "@/test/browser/support/animations";
+import { freezeScreen } from "@/test/browser/support/animations";
 import {
   AppDriver,
   DEFAULT_VIEWPORT,
@@ -42,7 +42,7 @@ async function captureScreenshots(variantNames: string[]): Promise<void> {
       let screenCount = 0;
       await runFlow(new AppDriver(page), async (screenName) => {
         await sleep(SCROLL_DURATION_MS);
-        await holdAnimations(page);
+        await freezeScreen(page);
         screenCount += 1;
         const sequenceNumber = String(screenCount).padStart(2, "0");
         await page.screenshot({

@@ -5,7 +5,7 @@ import { IconDisc } from "@/components/IconDisc";
 import { ListCard } from "@/components/ListCard";
 import { Scroll } from "@/components/Scroll";
 import { PATTERNS } from "@/constants/content/patterns";
-import { patternText } from "@/lib/rules/exercises";
+import { formatPattern } from "@/lib/rules/exercises";
 
 import { Greeting } from "./Greeting";
 import { TabScreen } from "../navigation/TabScreen";
@@ -23,7 +23,7 @@ export function BreatheScreen(): ReactElement {
             key={pattern.id}
             leading={<IconDisc icon={pattern.icon} accent={pattern.accent} />}
             title={pattern.name}
-            lines={[patternText(pattern), pattern.purpose]}
+            lines={[formatPattern(pattern), pattern.purpose]}
             locked={locked && !pattern.free}
             onPress={() => open(["BreathingSession", { patternId: pattern.id }], pattern)}
           />

@@ -11,7 +11,7 @@ import { BREATHING_COMFORT, PATTERNS } from "@/constants/content/patterns";
 import { usePref } from "@/lib/hooks/useStore";
 import { byId } from "@/lib/rules/byId";
 import { lengthText } from "@/lib/rules/durations";
-import { patternText } from "@/lib/rules/exercises";
+import { formatPattern } from "@/lib/rules/exercises";
 import { planSeconds, type PracticePlan } from "@/lib/rules/practice";
 
 import type { RouteProps } from "../navigation/routes";
@@ -34,7 +34,7 @@ export function BreathingSessionScreen({ route }: RouteProps<"BreathingSession">
     >
       <PracticeIntro
         drawPicture={(size) => <RestingOrb size={size} />}
-        heading={patternText(pattern)}
+        heading={formatPattern(pattern)}
         about={pattern.about}
       />
       <Card>

@@ -1,6 +1,6 @@
 import { useStore } from "@/lib/hooks/useStore";
 import { hasAccess } from "@/lib/rules/access";
-import { latestBirthAt } from "@/lib/rules/labour/history";
+import { getLatestBirthTime } from "@/lib/rules/labour/history";
 import type { LabourSession } from "@/lib/rules/labour/session";
 import { summaryText } from "@/lib/rules/labour/summary";
 import { pregnancyAt } from "@/lib/rules/pregnancy";
@@ -13,7 +13,7 @@ export function useShareSummary(): (session: LabourSession) => void {
       summaryText(session, {
         wall: { now, uses24Hours: clock.uses24Hours() },
         fullAccess: hasAccess(entitlement$.get(), now),
-        pregnancy: pregnancyAt(now, prefs$.get().dueDate, latestBirthAt(sessions$.get())),
+        pregnancy: pregnancyAt(now, prefs$.get().dueDate, getLatestBirthTime(sessions$.get())),
       }),
     );
   };

@@ -56,7 +56,7 @@ export function PaywallScreen({ navigation, route }: RouteProps<"Paywall">): Rea
       <Scroll focusable>
         {!shortScreen && <Picture of={PICTURES.fullAccess} style={styles.picture} />}
         <View style={styles.offer}>
-          <Text role="heading" aria-level={2} variant={shortScreen ? "stat" : "title"}>
+          <Text role="heading" aria-level={2} variant={shortScreen ? "heading" : "title"}>
             {`Everything, for ${TERM_MONTHS} months`}
           </Text>
           <Text colour="soft">One payment. It does not renew.</Text>

@@ -70,10 +70,11 @@ export function saveOwn(
   return accept({ ...collection, own });
 }
 
-export function deleteOwn({ own, favouriteIds }: Collection, id: string): Collection {
+export function deleteOwn(collection: Collection, id: string): Collection {
   return {
-    own: own.filter((affirmation) => affirmation.id !== id),
-    favouriteIds: favouriteIds.filter((favourite) => favourite !== id),
+    ...collection,
+    own: collection.own.filter((affirmation) => affirmation.id !== id),
+    favouriteIds: collection.favouriteIds.filter((favourite) => favourite !== id),
   };
 }
 

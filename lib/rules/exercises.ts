@@ -23,8 +23,11 @@ const SQUEEZE_CUES = {
 const PATTERN_WORDS: Partial<Record<PhaseKind, string>> = { inhale: "In", exhale: "out" };
 
 /** "In 4 · hold 7 · out 8". */
-export function patternText({ phases }: BreathingPattern): string {
-  return phases.map(({ kind, seconds }) => `${PATTERN_WORDS[kind] ?? kind} ${seconds}`).join(" · ");
+export function formatPattern({ phases }: BreathingPattern): string {
+  // The no-break space keeps each count on the same line as its phase.
+  return phases
+    .map(({ kind, seconds }) => `${PATTERN_WORDS[kind] ?? kind}\u00A0${seconds}`)
+    .join(" · ");
 }
 
 /** Going up, a floor's phase fills that floor of the gauge; going down, it empties it. */

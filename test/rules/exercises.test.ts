@@ -1,17 +1,17 @@
 import { EXERCISES } from "@/constants/content/exercises";
 import { PATTERNS } from "@/constants/content/patterns";
 import { byId } from "@/lib/rules/byId";
-import { floorBetween, patternText, pelvicPlan } from "@/lib/rules/exercises";
+import { floorBetween, formatPattern, pelvicPlan } from "@/lib/rules/exercises";
 import { planSeconds } from "@/lib/rules/practice";
 import { positionAt } from "@/lib/rules/timeline";
 
-describe("patternText", () => {
+describe("formatPattern", () => {
   it.each([
-    ["box", "In 4 · hold 4 · out 4 · hold 4"],
-    ["4-7-8", "In 4 · hold 7 · out 8"],
-    ["surge", "In 4 · out 6"],
+    ["box", "In\u00A04 · hold\u00A04 · out\u00A04 · hold\u00A04"],
+    ["4-7-8", "In\u00A04 · hold\u00A07 · out\u00A08"],
+    ["surge", "In\u00A04 · out\u00A06"],
   ])("describes %s", (id, expected) => {
-    expect(patternText(byId(PATTERNS, id))).toBe(expected);
+    expect(formatPattern(byId(PATTERNS, id))).toBe(expected);
   });
 });
 
@@ -55,7 +55,7 @@ describe("floorBetween", () => {
       "lift 3",
       "lift 4",
       "lift 5",
-      "hold 5",
+      "hold\u00A05",
       "lower 5",
       "lower 4",
       "lower 3",

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { css } from "react-native-reanimated";
 
-import { useHeadStart } from "@/components/Glide";
+import { useAnimationOffset } from "@/components/Glide";
 import { Text } from "@/components/Text";
 import { LIBRARY } from "@/constants/content/affirmations";
 import { useClock } from "@/lib/hooks/useClock";
@@ -27,7 +27,7 @@ const FADE = {
 } as const;
 
 function Fading({ text, beganAt }: { text: string; beganAt: number }): ReactElement {
-  const animationDelay = -useHeadStart({ beganAt, durationMs: TURN });
+  const animationDelay = -useAnimationOffset({ beganAt, durationMs: TURN });
   const small = useShortScreen() || isLengthy(text);
   return (
     <Animated.View style={{ ...FADE, animationDelay }}>

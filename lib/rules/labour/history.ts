@@ -10,7 +10,9 @@ export function currentSession(sessions: readonly LabourSession[]): LabourSessio
   return sessions.find(isActive) ?? sessions.findLast((session) => session.closingCardOpen);
 }
 
-export function latestBirthAt(sessions: readonly LabourSession[]): number | undefined {
+/** Undefined while a session is active: an earlier "birth" was then a trial of the tracker. */
+export function getLatestBirthTime(sessions: readonly LabourSession[]): number | undefined {
+  if (sessions.some(isActive)) return undefined;
   return sessions.findLast(({ state }) => state === "birth")?.endedAt;
 }
 
@@ -21,14 +23,18 @@ export function startSession(sessions: LabourSession[], id: string, now: number)
 
 /** The session that "Carry on timing" would reopen. */
 export function resumableSession(sessions: readonly LabourSession[]): LabourSession | undefined {
-  return sessions.some(isActive) ? undefined : sessions.at(-1);
+  if (sessions.some(isActive)) return undefined;
+  // After a clock change, the session that just ended may not sort last.
+  return currentSession(sessions) ?? sessions.at(-1);
 }
 
 export function carryOn(sessions: LabourSession[]): LabourSession[] {
   const latest = resumableSession(sessions);
   if (!latest) return sessions;
-  const { id, startedAt, surges, notes } = latest;
-  return [...sessions.slice(0, -1), { id, startedAt, state: "active", surges, notes }];
+  return [
+    ...sessions.filter((session) => session !== latest),
+    { ...latest, state: "active", endedAt: undefined, closingCardOpen: undefined },
+  ];
 }
 
 /**

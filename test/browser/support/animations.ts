@@ -1,11 +1,17 @@
 import type { Page } from "@playwright/test";
 
-/** Finishes what is fading in, and holds what moves slowly a little way into its movement. */
-export async function holdAnimations(page: Page): Promise<void> {
+/** Flushes pending layout, finishes fade-ins, and pauses longer animations 1.5 s in. */
+export async function freezeScreen(page: Page): Promise<void> {
+  // A ResizeObserver callback marks a real frame, which the paused clock does not control.
+  await page.evaluate(
+    "new Promise((resolve) => new ResizeObserver(() => resolve()).observe(document.body))",
+  );
+  // React Native for Web delivers `onLayout` through a zero-delay timer.
+  await page.clock.runFor(1);
   await page.evaluate(() => {
     for (const animation of document.getAnimations()) {
-      const duration = Number(animation.effect?.getTiming().duration);
-      if (duration < 400) {
+      const durationMs = Number(animation.effect?.getTiming().duration);
+      if (durationMs < 400) {
         animation.finish();
       } else {
         animation.pause();

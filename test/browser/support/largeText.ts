@@ -1,25 +1,28 @@
 import type { Page } from "@playwright/test";
 
 /**
- * A browser has no text-size setting that reaches React Native, so this does what a phone does at
- * 200%: it enlarges each text by as much as its own `maxFontSizeMultiplier` allows.
+ * Simulates a 200% system font scale, which React Native for Web does not support. It drops
+ * `maxFontSizeMultiplier` and `allowFontScaling` too, so they are read from the owning fibers.
  */
 export async function enlargeText(page: Page): Promise<void> {
   await page.addInitScript(`{
-    const done = new WeakSet();
+    const getFontScale = (element) => {
+      const fiberKey = Object.keys(element).find((key) => key.startsWith("__reactFiber"));
+      for (let fiber = element[fiberKey].return; typeof fiber.type !== "string"; fiber = fiber.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+        if (allowFontScaling === false) return 1;
+        if (maxFontSizeMultiplier) return Math.min(2, maxFontSizeMultiplier);
+      }
+      return 2;
+    };
+    const scaledElements = new WeakSet();
     new MutationObserver(() => {
-      for (const text of document.querySelectorAll("div[dir=auto], h1, h2, input, textarea")) {
-        if (done.has(text)) continue;
-        done.add(text);
-        let fiber = text[Object.keys(text).find((key) => key.startsWith("__reactFiber"))];
-        let scale = 2;
-        for (let up = 0; fiber && up < 3; up++, fiber = fiber.return) {
-          const props = fiber.memoizedProps;
-          scale = props?.allowFontScaling === false ? 1 : Math.min(scale, props?.maxFontSizeMultiplier ?? 2);
-        }
-        const { fontSize, lineHeight } = getComputedStyle(text);
-        text.style.fontSize = parseFloat(fontSize) * scale + "px";
-        text.style.lineHeight = parseFloat(lineHeight) * scale + "px";
+      for (const element of document.querySelectorAll("[dir=auto], span")) {
+        if (scaledElements.has(element)) continue;
+        scaledElements.add(element);
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        element.style.fontSize = parseFloat(fontSize) * getFontScale(element) + "px";
+        element.style.lineHeight = parseFloat(lineHeight) * getFontScale(element) + "px";
       }
     }).observe(document, { childList: true, subtree: true });
   }`);

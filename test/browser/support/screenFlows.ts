@@ -78,7 +78,7 @@ export const SCREEN_FLOWS: Record<string, ScreenFlow> = {
     await onScreen("menu");
     await app.tapButtons("Add Note");
     await onScreen("add-note");
-    await app.tapButtons("Close", /Called the midwife$/);
+    await app.tapButtons("On our way", "Save", /On our way$/);
     await onScreen("edit-note");
     await app.tapButtons("Close", "Labour menu", "Add a missed surge");
     await onScreen("missed-surge");
@@ -155,5 +155,23 @@ export const SCREEN_FLOWS: Record<string, ScreenFlow> = {
     await onScreen("delete-everything");
     await app.tapButtons("Cancel", "About Cradletide");
     await onScreen("about");
+  },
+
+  async failures(app, onScreen) {
+    await app.launch("access=free&surges=3&store=pending&delay=2000");
+    await app.tapButtons(/^Averages/, "Purchase");
+    await onScreen("paywall-busy");
+    await app.runClock(2);
+    await onScreen("paywall-pending");
+    await app.page.evaluate(() => localStorage.setItem("cradletide/session/corrupt/a", "{"));
+    await app.relaunch();
+    await onScreen("unreadable-document");
+    await app.tapButtons("OK");
+    await app.page.evaluate("Storage.prototype.setItem = undefined");
+    await app.recordSurge(50);
+    await app.tapButtons("Close");
+    await onScreen("write-failure");
+    await app.selectMenuItem("Share Summary");
+    await onScreen("shared-summary");
   },
 };

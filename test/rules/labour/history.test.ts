@@ -1,7 +1,7 @@
 import {
   carryOn,
   currentSession,
-  latestBirthAt,
+  getLatestBirthTime,
   pastSessions,
   settleSessions,
   startSession,
@@ -55,13 +55,17 @@ describe("currentSession", () => {
   });
 });
 
-describe("latestBirthAt", () => {
+describe("getLatestBirthTime", () => {
   it("is the end of the session that ended in a birth", () => {
-    expect(latestBirthAt([STOPPED, BIRTH, ACTIVE])).toBe(getTimeAtMinute(30));
+    expect(getLatestBirthTime([BIRTH, STOPPED])).toBe(getTimeAtMinute(30));
   });
 
   it("is undefined without a birth", () => {
-    expect(latestBirthAt([STOPPED, ACTIVE])).toBeUndefined();
+    expect(getLatestBirthTime([STOPPED])).toBeUndefined();
+  });
+
+  it("ignores an earlier birth while a session is active", () => {
+    expect(getLatestBirthTime([BIRTH, ACTIVE])).toBeUndefined();
   });
 });
 
@@ -75,6 +79,13 @@ describe("carryOn", () => {
 
   it("is a no-op while a session is active", () => {
     expect(carryOn([STOPPED, ACTIVE])).toEqual([STOPPED, ACTIVE]);
+  });
+
+  it("reopens the session whose closing card is open, wherever it sorts", () => {
+    expect(carryOn([{ ...STOPPED, closingCardOpen: true }, BIRTH])).toEqual([
+      BIRTH,
+      { ...STOPPED, state: "active", endedAt: undefined },
+    ]);
   });
 
   it("is a no-op without sessions", () => {
