@@ -110,6 +110,20 @@ describe.each([
   });
 });
 
+test("Delete Session interrupted on full storage does not expose an older revision", async () => {
+  const { device, app } = await launchWithSavedData();
+  app.editing.deleteSurge(getLastSession(app).surges[0]!);
+  const expectedSession = getLastSession(app);
+  await jest.advanceTimersByTimeAsync(1);
+  device.faults.shouldReject = ({ method }) => method === "setItem";
+  await flushWrites();
+  app.editing.deleteSession(expectedSession);
+  // The tombstone is rejected, and one copy is removed.
+  await jest.advanceTimersByTimeAsync(2);
+
+  expect(getLastSession(await device.launchApp())).toEqual(expectedSession);
+});
+
 describe("data entered after Delete all my data", () => {
   test("survives a retry of the deletion", async () => {
     const { device, app } = await launchWithSavedData();

@@ -7,7 +7,7 @@ import {
   launchWithSavedData,
   recordSurge,
 } from "./support/scenarios";
-import { flushWrites } from "./support/testDevice";
+import { flushWrites, type TestDevice } from "./support/testDevice";
 
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
@@ -91,6 +91,10 @@ test("a document above Android's row limit does not replace the readable revisio
 });
 
 describe("when storage is slow", () => {
+  function listWrittenKinds({ writeLog }: TestDevice) {
+    return writeLog.filter(({ key }) => key.endsWith("/a")).map(({ key }) => key.split("/")[1]);
+  }
+
   test("a tap updates the state and starts its write synchronously", async () => {
     const { device, app } = await launchWithSavedData();
     device.faults.getLatencyMs = () => 2000;
@@ -117,9 +121,17 @@ describe("when storage is slow", () => {
     recordSurge(device, app);
     await flushWrites();
 
-    const copyAWrites = device.writeLog.filter(({ key }) => key.endsWith("/a"));
-    const writtenKinds = copyAWrites.map(({ key }) => key.split("/")[1]);
-    expect(writtenKinds).toEqual(["prefs", "session", "affirmations"]);
+    expect(listWrittenKinds(device)).toEqual(["prefs", "session", "affirmations"]);
+  });
+
+  test("a change to the document being written does not overtake a waiting document", async () => {
+    const { device, app } = await launchWithSavedData();
+    app.setPrefs({ soundOn: true });
+    app.timing.startSurge();
+    app.setPrefs({ soundOn: false });
+    await flushWrites();
+
+    expect(listWrittenKinds(device)).toEqual(["prefs", "session", "prefs"]);
   });
 
   test("a write that exceeds the timeout is reported as failing until it completes", async () => {

@@ -61,7 +61,7 @@ export function createWriter(): Writer {
   return {
     status$,
     enqueue(key, run) {
-      // If the running job fails, its retry would overwrite this newer job's data.
+      // The running job's successor goes to the back, so one busy key cannot starve the others.
       if (runningJob?.key === key) queue = queue.filter((queued) => queued !== runningJob);
       const job = { key, isBarrier: false, run };
       const waitingIndex = queue.findIndex((queued) => queued.key === key);
