@@ -57,6 +57,14 @@ export async function openEntitlement(
     else await secureStorage.setItem(ENTITLEMENT_KEY, JSON.stringify(longest));
   }
 
+  /** `deleteAll` and an iOS reinstall clear only prefs, which stay empty until `onboarded`. */
+  function restoreSpareEntitlement({ onboarded, spareEntitlement }: Prefs): void {
+    const current = entitlement$.get();
+    if (onboarded && current && current.transactionId !== spareEntitlement?.transactionId) {
+      setPrefs({ spareEntitlement: current });
+    }
+  }
+
   entitlement$.onChange((spareEntitlement) => {
     setPrefs({ spareEntitlement, entitlementSavePending: true });
     writer.enqueue(ENTITLEMENT_KEY, syncSecureStorage);
@@ -66,11 +74,9 @@ export async function openEntitlement(
       setPrefs({ entitlementSavePending: undefined });
     }
   });
+  prefs$.onChange(restoreSpareEntitlement);
 
-  // Secure storage outlives prefs after `deleteAll` or an iOS reinstall.
-  if (entitlement && entitlement.expiresAt !== prefs$.get().spareEntitlement?.expiresAt) {
-    setPrefs({ spareEntitlement: entitlement });
-  }
+  restoreSpareEntitlement(prefs$.get());
   if (needsSync) writer.enqueue(ENTITLEMENT_KEY, syncSecureStorage);
   return entitlement$;
 }

@@ -42,7 +42,13 @@ function createSecureDevice(initial?: Entitlement) {
     if (!entitlement$) throw new Error("openEntitlement did not resolve.");
     return { ...app, entitlement$ };
   }
-  return { keychain, launchApp };
+  async function launchOnboardedApp() {
+    const app = await launchApp();
+    app.setPrefs({ onboarded: true });
+    await flushWrites();
+    return app;
+  }
+  return { disk: device.disk, keychain, launchApp, launchOnboardedApp };
 }
 
 test("a purchase is written to secure storage", async () => {
@@ -70,9 +76,18 @@ test("Delete all my data keeps the Entitlement", async () => {
   expect((await launchApp()).entitlement$.get()).toEqual(FIRST_TERM);
 });
 
-test("a corrupt stored value is repaired from the fallback copy", async () => {
-  const { keychain, launchApp } = createSecureDevice(FIRST_TERM);
+test("Delete all my data leaves no fallback copy, also after a relaunch", async () => {
+  const { disk, launchApp, launchOnboardedApp } = createSecureDevice(FIRST_TERM);
+  (await launchOnboardedApp()).deleteAll();
+  await flushWrites();
   await launchApp();
+
+  expect(disk.size).toBe(0);
+});
+
+test("a corrupt stored value is repaired from the fallback copy", async () => {
+  const { keychain, launchApp, launchOnboardedApp } = createSecureDevice(FIRST_TERM);
+  await launchOnboardedApp();
   keychain.json = "{";
 
   expect((await launchApp()).entitlement$.get()).toEqual(FIRST_TERM);
@@ -81,8 +96,8 @@ test("a corrupt stored value is repaired from the fallback copy", async () => {
 
 describe("when secure storage reads fail", () => {
   test.each(["reject", "hang"] as const)("the fallback copy grants access (%s)", async (fault) => {
-    const { keychain, launchApp } = createSecureDevice(FIRST_TERM);
-    await launchApp();
+    const { keychain, launchApp, launchOnboardedApp } = createSecureDevice(FIRST_TERM);
+    await launchOnboardedApp();
     keychain.readFault = fault;
 
     expect((await launchApp()).entitlement$.get()).toEqual(FIRST_TERM);
