@@ -93,7 +93,7 @@ describe("sensation slider", () => {
     await fireSliderEvent("accessibilityAction", { actionName: "increment" });
     await fireSliderEvent("accessibilityAction", { actionName: "increment" });
 
-    expect(screen.getByTestId("sensation")).toHaveAccessibilityValue({ text: "2 of 10" });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: "2 of 10" });
   });
 });
 
@@ -142,6 +142,13 @@ describe("screen reader", () => {
 });
 
 if (Platform.OS === "ios") {
+  test("VoiceOver is told each breathing phase, not each second", async () => {
+    await tap("Surge Starts");
+    await runClock(11);
+
+    expect(getAnnouncements()).toEqual(["Surge started", "Inhale", "Exhale", "Inhale"]);
+  });
+
   describe("magic tap", () => {
     /** As in RCTViewComponentView, the nearest view with `onAccessibilityMagicTap` emits it. */
     function performMagicTap(focusedElement: Element) {

@@ -1,3 +1,5 @@
+// Registers its cleanup hooks, which a lazy import inside a test could not do.
+import "@testing-library/react-native";
 import { NativeModules } from "react-native";
 
 import { resetDevice } from "./device";
