@@ -30,12 +30,53 @@ export class AppDriver {
     await this.page.getByRole("button").first().waitFor();
   }
 
+  /** Relaunches with the device clock set to `now`. */
+  async relaunchAt(now: Date, query = ""): Promise<void> {
+    await this.page.clock.setSystemTime(now);
+    await this.relaunch(query);
+  }
+
+  /** Launches at the default time, with an Entitlement that expires 60 seconds later. */
+  async launchMinuteBeforeExpiry(query = ""): Promise<void> {
+    await this.launch("access=full", parseLocalTime("2026-03-05T02:45:00"));
+    await this.relaunchAt(parseLocalTime("2027-03-05T02:44:00"), query);
+  }
+
   getButton(name: AccessibleName): Locator {
     return this.page.getByRole("button", { name, exact: true });
   }
 
   getTextbox(name: string): Locator {
     return this.page.getByRole("textbox", { name });
+  }
+
+  getSwitch(name: string): Locator {
+    return this.page.getByRole("switch", { name, exact: true });
+  }
+
+  getRadio(name: string): Locator {
+    return this.page.getByRole("radio", { name, exact: true });
+  }
+
+  getHeading(name: AccessibleName): Locator {
+    return this.page.getByRole("heading", { name, exact: true });
+  }
+
+  /** Matches any open sheet when `name` is omitted. */
+  getDialog(name?: AccessibleName): Locator {
+    return this.page.getByRole("dialog", { name, exact: true });
+  }
+
+  getConfirmation(): Locator {
+    return this.page.getByRole("alertdialog");
+  }
+
+  getAlert(): Locator {
+    return this.page.getByRole("alert");
+  }
+
+  getPaywall(): Locator {
+    return this.getHeading("Everything, for 12 months");
   }
 
   getByTestId(testId: string): Locator {
@@ -51,16 +92,32 @@ export class AppDriver {
     for (const name of names) await this.getButton(name).click();
   }
 
+  async tapButtonRepeatedly(name: AccessibleName, tapCount: number): Promise<void> {
+    for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) await this.getButton(name).click();
+  }
+
+  /** Passes the three cards and leaves the profile form empty. */
+  async completeOnboarding(): Promise<void> {
+    await this.tapButtonRepeatedly("Continue", 4);
+  }
+
   async selectTab(name: string): Promise<void> {
     await this.page.getByRole("tab", { name }).click();
   }
 
   async toggleSwitch(name: string): Promise<void> {
-    await this.page.getByRole("switch", { name, exact: true }).click();
+    await this.getSwitch(name).click();
   }
 
   async selectMenuItem(name: AccessibleName): Promise<void> {
     await this.tapButtons("Labour menu", name);
+  }
+
+  /** Returns the text in the share sheet stand-in, and closes the sheet. */
+  async readSharedText(): Promise<string> {
+    const sharedText = await this.getByTestId("shared-text").innerText();
+    await this.getDialog("Ready to share").getByRole("button", { name: "Close" }).click();
+    return sharedText;
   }
 
   /** Advances the clock and fires every timer at its due time. */
