@@ -55,7 +55,7 @@ describe("floorBetween", () => {
       "lift 3",
       "lift 4",
       "lift 5",
-      "hold\u00A05",
+      "hold 5",
       "lower 5",
       "lower 4",
       "lower 3",

@@ -16,12 +16,13 @@ import { SessionLog } from "../log/SessionLog";
 import { MenuButton } from "../sheets/MenuSheet";
 
 export function Tracker({ session }: { session: LabourSession }): ReactElement {
-  const { cover, overlayUp, show, dismiss } = useTrackerCover(session);
+  const { cover, isOverlayVisible, showSheet, showOverlay, dismissCover } =
+    useTrackerCover(session);
   const { bottom, clearance } = useDockLayout();
   const { open, press } = useSurgeControl();
-  // A tap is answered by the button and its cover; what lies beneath them catches up afterwards.
-  const beneath = useDeferredValue(session);
-  const hidden = useDeferredValue(overlayUp);
+  // The button and the cover render first; the log under them renders at low priority.
+  const deferredSession = useDeferredValue(session);
+  const isLogHidden = useDeferredValue(isOverlayVisible);
   useStayAwake(true);
 
   return (
@@ -33,20 +34,26 @@ export function Tracker({ session }: { session: LabourSession }): ReactElement {
             <RoundButton
               label="For the call"
               icon="call-outline"
-              onPress={() => show({ kind: "call" })}
+              onPress={() => showSheet({ kind: "call" })}
             />
-            <MenuButton onPress={() => show({ kind: "menu" })} />
+            <MenuButton onPress={() => showSheet({ kind: "menu" })} />
           </>
         }
         cover={cover}
-        onDismiss={dismiss}
+        onDismiss={dismissCover}
         dock={{ view: <SurgeDock />, height: clearance }}
       >
         <View style={[styles.fill, { marginBottom: clearance - bottom }]}>
           <SessionLog
-            session={beneath}
-            show={show}
-            header={<TrackerHero surges={beneath.surges} hidden={hidden} />}
+            session={deferredSession}
+            show={showSheet}
+            header={
+              <TrackerHero
+                surges={deferredSession.surges}
+                hidden={isLogHidden}
+                onShowOverlay={showOverlay}
+              />
+            }
           />
         </View>
       </TabScreen>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Button } from "@/components/Button";
 import { HeroCard } from "@/components/Card";
 import { Picture } from "@/components/Picture";
 import { Text } from "@/components/Text";
@@ -36,10 +37,11 @@ function FirstSurgePrompt(): ReactElement {
   );
 }
 
-type Props = { surges: readonly Surge[]; hidden: boolean };
+type Props = { surges: readonly Surge[]; hidden: boolean; onShowOverlay(): void };
 
-export function TrackerHero({ surges, hidden }: Props): ReactElement {
+export function TrackerHero({ surges, hidden, onShowOverlay }: Props): ReactElement {
   const lastSurge = surges.at(-1);
+  const isSurgeOpen = lastSurge !== undefined && lastSurge.endAt === undefined;
   // The compact layout keeps the newest row visible above the surge button.
   const isCompact = useShortScreen();
   return (
@@ -47,7 +49,7 @@ export function TrackerHero({ surges, hidden }: Props): ReactElement {
       {lastSurge ? (
         <View>
           <Text variant="overline" colour="quiet">
-            {lastSurge.endAt === undefined ? "This surge so far" : "Since the last surge began"}
+            {isSurgeOpen ? "This surge so far" : "Since the last surge began"}
           </Text>
           <View style={isCompact && styles.compactRow}>
             <RunningTime
@@ -63,6 +65,14 @@ export function TrackerHero({ surges, hidden }: Props): ReactElement {
         </View>
       ) : (
         <FirstSurgePrompt />
+      )}
+      {isSurgeOpen && !hidden && (
+        <Button
+          look="plain"
+          icon="chevron-up"
+          label="Show the breathing guide"
+          onPress={onShowOverlay}
+        />
       )}
       <AveragesBlock surges={surges} />
     </HeroCard>

@@ -3,51 +3,83 @@ import { type ReactNode, useState } from "react";
 import { useClock } from "@/lib/hooks/useClock";
 import { useStore, useValue } from "@/lib/hooks/useStore";
 import { SECOND } from "@/lib/rules/durations";
-import { isBrief, isOverlong, type LabourSession, openSurge } from "@/lib/rules/labour/session";
+import {
+  type Confirmed,
+  isBrief,
+  isOverlong,
+  type LabourSession,
+  openSurge,
+  type Surge,
+} from "@/lib/rules/labour/session";
 
 import { StillInSurge } from "./StillInSurge";
 import { SurgeOverlay } from "./SurgeOverlay";
 import type { ShowSheet } from "../sheets/sheet";
 import { useSessionSheets } from "../sheets/useSessionSheets";
 
-type TrackerCover = { cover: ReactNode; overlayUp: boolean; show: ShowSheet; dismiss(): void };
+type OverlongPrompt = { isDue: boolean; snooze(): void };
 
-/** What she has put aside during one surge. */
-type Aside = { surgeId?: string; overlay?: boolean; question?: boolean };
+/** Snoozing delays the prompt as Yes does, but leaves the surge's duration unconfirmed. */
+function useOverlongPrompt(surge: Surge | undefined): OverlongPrompt {
+  const { clock, timing } = useStore();
+  const confirmed = useValue(timing.confirmed$);
+  const [snoozed, setSnoozed] = useState<Confirmed>();
+  const isDue = useClock(
+    (now) => !!surge && isOverlong(surge, now, confirmed) && isOverlong(surge, now, snoozed),
+    { every: SECOND, from: surge?.startAt, running: surge !== undefined },
+  );
+  return { isDue, snooze: () => setSnoozed(surge && { surgeId: surge.id, at: clock.now() }) };
+}
 
-/** What lies over the tracker: the overlay while a surge is open, and a sheet or a question. */
+type TrackerCover = {
+  cover: ReactNode;
+  isOverlayVisible: boolean;
+  showSheet: ShowSheet;
+  showOverlay(): void;
+  /** Closes the topmost of the sheet, the prompt and the overlay. */
+  dismissCover(): void;
+};
+
+/** Selects what renders over the tracker: the surge overlay, and a sheet or a prompt. */
 export function useTrackerCover(session: LabourSession): TrackerCover {
-  const open = openSurge(session);
-  const { cover: sheet, show, close } = useSessionSheets(session);
-  const [aside, setAside] = useState<Aside>({ surgeId: open?.id });
-  const confirmed = useValue(useStore().timing.confirmed$);
-  const overlong = useClock((now) => open && isOverlong(open, now, confirmed), {
-    every: SECOND,
-    from: open?.startAt,
-    running: open !== undefined,
-  });
+  const surge = openSurge(session);
+  const { cover: sheet, show: showSheet, close: closeSheet } = useSessionSheets(session);
+  const prompt = useOverlongPrompt(surge);
+  const [isOverlayLowered, setIsOverlayLowered] = useState(false);
+  const [previousSurgeId, setPreviousSurgeId] = useState(surge?.id);
 
-  // Follows the record and not the button, since the bar and VoiceOver start and end surges too.
-  if (aside.surgeId !== open?.id) {
-    setAside({ surgeId: open?.id });
-    const ended = open ? undefined : session.surges.findLast(({ id }) => id === aside.surgeId);
-    if (ended) show({ kind: isBrief(ended) ? "keep" : "justEnded", surgeId: ended.id });
-    else close();
+  // Derived from the session, because the surge bar and magic tap also start and end surges.
+  if (previousSurgeId !== surge?.id) {
+    setPreviousSurgeId(surge?.id);
+    setIsOverlayLowered(false);
+    const endedSurge = !surge && session.surges.findLast(({ id }) => id === previousSurgeId);
+    if (endedSurge) {
+      showSheet({ kind: isBrief(endedSurge) ? "keep" : "justEnded", surgeId: endedSurge.id });
+    } else {
+      closeSheet();
+    }
   }
 
-  const overlayUp = open !== undefined && !aside.overlay;
-  const asking = overlong === true && !aside.question && !sheet;
-  const dismiss = (): void => {
-    if (sheet) close();
-    else setAside(asking ? { ...aside, question: true } : { ...aside, overlay: true });
-  };
-  const cover = (overlayUp || asking || sheet) && (
+  const isOverlayVisible = surge !== undefined && !isOverlayLowered;
+  const isPromptVisible = surge !== undefined && prompt.isDue && !sheet;
+  const cover = (isOverlayVisible || isPromptVisible || sheet) && (
     <>
-      {overlayUp && (
-        <SurgeOverlay surge={open} surgesBefore={session.surges.length - 1} covered={asking} />
+      {isOverlayVisible && (
+        <SurgeOverlay
+          surge={surge}
+          surgesBefore={session.surges.length - 1}
+          covered={isPromptVisible}
+        />
       )}
-      {asking && open ? <StillInSurge surge={open} /> : sheet}
+      {isPromptVisible ? <StillInSurge surge={surge} /> : sheet}
     </>
   );
-  return { cover, overlayUp, show, dismiss };
+
+  const showOverlay = (): void => setIsOverlayLowered(false);
+  const dismissCover = (): void => {
+    if (sheet) closeSheet();
+    else if (isPromptVisible) prompt.snooze();
+    else setIsOverlayLowered(true);
+  };
+  return { cover, isOverlayVisible, showSheet, showOverlay, dismissCover };
 }
