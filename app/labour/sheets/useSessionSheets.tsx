@@ -1,8 +1,8 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { type ReactElement, useCallback, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 
 import { findRow } from "@/lib/rules/labour/figures";
-import type { LabourSession } from "@/lib/rules/labour/session";
+import { isBrief, type LabourSession, openSurge } from "@/lib/rules/labour/session";
 
 import { BirthTimeSheet } from "./BirthTimeSheet";
 import { CallSheet } from "./CallSheet";
@@ -17,7 +17,7 @@ import { AdjustTimesSheet, MissedSurgeSheet } from "./SurgeTimesSheets";
 import { useLocks } from "../../paywall/useLocks";
 import { CareTeamNumberSheet } from "../../settings/DetailSheets";
 
-function viewOf(sheet: SessionSheet, props: SessionProps): ReactElement | undefined {
+function renderSheet(sheet: SessionSheet, props: SessionProps): ReactElement | undefined {
   const { session, show } = props;
   const row = "surgeId" in sheet ? findRow(session.surges, sheet.surgeId) : undefined;
   switch (sheet.kind) {
@@ -49,27 +49,43 @@ function viewOf(sheet: SessionSheet, props: SessionProps): ReactElement | undefi
   }
 }
 
+/** `openSurgeId` is the surge that was open when `sheet` was set. */
+type SheetState = { sheet?: SessionSheet; openSurgeId?: string };
+
+function getSheetAfterSurge(session: LabourSession, surgeId?: string): SessionSheet | undefined {
+  const surge = session.surges.findLast(({ id }) => id === surgeId);
+  return surge && { kind: isBrief(surge) ? "keep" : "justEnded", surgeId: surge.id };
+}
+
 type SessionSheets = { cover: ReactElement | undefined; show: ShowSheet; close(): void };
 
-/** One sheet at a time over a session, whether it is active or has ended. */
+/** Shows one sheet at a time. A surge's start closes it, and a surge's end opens its detail. */
 export function useSessionSheets(session: LabourSession): SessionSheets {
-  const [sheet, setSheet] = useState<SessionSheet>();
+  const navigation = useNavigation();
   const { locked, showPaywall } = useLocks();
-  // A locked note sheet stays pending while the Paywall is open, so that a purchase reveals it.
-  const visibleSheet = locked && sheet?.kind === "note" ? undefined : sheet;
-  // Returning without a purchase cancels the pending sheet.
-  useFocusEffect(
-    useCallback(() => {
-      if (locked) setSheet((current) => (current?.kind === "note" ? undefined : current));
-    }, [locked]),
+  const openSurgeId = openSurge(session)?.id;
+  const [state, setState] = useState<SheetState>({ openSurgeId });
+
+  // Derived from the session, because the surge bar and magic tap also start and end surges.
+  if (state.openSurgeId !== openSurgeId) {
+    const sheet = openSurgeId ? undefined : getSheetAfterSurge(session, state.openSurgeId);
+    setState({ sheet, openSurgeId });
+  }
+
+  const close = (): void => setState((current) => ({ ...current, sheet: undefined }));
+  const show: ShowSheet = (sheet) => {
+    setState((current) => ({ ...current, sheet }));
+    if (locked && sheet.kind === "note") showPaywall();
+  };
+
+  // A locked note sheet is pending under the Paywall: a purchase reveals it, and leaving cancels it.
+  const isPending = locked && state.sheet?.kind === "note";
+  const cancelPendingSheet = useEffectEvent(close);
+  useEffect(
+    () => (isPending ? navigation.addListener("focus", () => cancelPendingSheet()) : undefined),
+    [isPending, navigation],
   );
-  const show: ShowSheet = (next) => {
-    setSheet(next);
-    if (locked && next.kind === "note") showPaywall();
-  };
-  return {
-    cover: visibleSheet && viewOf(visibleSheet, { session, show }),
-    show,
-    close: () => setSheet(undefined),
-  };
+
+  const visibleSheet = isPending ? undefined : state.sheet;
+  return { cover: visibleSheet && renderSheet(visibleSheet, { session, show }), show, close };
 }

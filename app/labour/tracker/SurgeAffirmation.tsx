@@ -14,6 +14,9 @@ import { SECOND } from "@/lib/rules/durations";
 
 const TURN = 8 * SECOND;
 
+const REGULAR_VARIANTS = { shortText: "affirmation", longText: "cue" } as const;
+const COMPACT_VARIANTS = { shortText: "cue", longText: "small" } as const;
+
 const FADE = {
   animationName: css.keyframes({
     "0%": { opacity: 0 },
@@ -28,10 +31,14 @@ const FADE = {
 
 function Fading({ text, beganAt }: { text: string; beganAt: number }): ReactElement {
   const animationDelay = -useAnimationOffset({ beganAt, durationMs: TURN });
-  const small = useShortScreen() || isLengthy(text);
+  const variants = useShortScreen() ? COMPACT_VARIANTS : REGULAR_VARIANTS;
   return (
     <Animated.View style={{ ...FADE, animationDelay }}>
-      <Text testID="surge-affirmation" variant={small ? "cue" : "affirmation"} centred>
+      <Text
+        testID="surge-affirmation"
+        variant={isLengthy(text) ? variants.longText : variants.shortText}
+        centred
+      >
         {text}
       </Text>
     </Animated.View>

@@ -5,7 +5,6 @@ import { useStore, useValue } from "@/lib/hooks/useStore";
 import { SECOND } from "@/lib/rules/durations";
 import {
   type Confirmed,
-  isBrief,
   isOverlong,
   type LabourSession,
   openSurge,
@@ -45,22 +44,9 @@ export function useTrackerCover(session: LabourSession): TrackerCover {
   const surge = openSurge(session);
   const { cover: sheet, show: showSheet, close: closeSheet } = useSessionSheets(session);
   const prompt = useOverlongPrompt(surge);
-  const [isOverlayLowered, setIsOverlayLowered] = useState(false);
-  const [previousSurgeId, setPreviousSurgeId] = useState(surge?.id);
+  const [loweredSurgeId, setLoweredSurgeId] = useState<string>();
 
-  // Derived from the session, because the surge bar and magic tap also start and end surges.
-  if (previousSurgeId !== surge?.id) {
-    setPreviousSurgeId(surge?.id);
-    setIsOverlayLowered(false);
-    const endedSurge = !surge && session.surges.findLast(({ id }) => id === previousSurgeId);
-    if (endedSurge) {
-      showSheet({ kind: isBrief(endedSurge) ? "keep" : "justEnded", surgeId: endedSurge.id });
-    } else {
-      closeSheet();
-    }
-  }
-
-  const isOverlayVisible = surge !== undefined && !isOverlayLowered;
+  const isOverlayVisible = surge !== undefined && surge.id !== loweredSurgeId;
   const isPromptVisible = surge !== undefined && prompt.isDue && !sheet;
   const cover = (isOverlayVisible || isPromptVisible || sheet) && (
     <>
@@ -75,11 +61,11 @@ export function useTrackerCover(session: LabourSession): TrackerCover {
     </>
   );
 
-  const showOverlay = (): void => setIsOverlayLowered(false);
+  const showOverlay = (): void => setLoweredSurgeId(undefined);
   const dismissCover = (): void => {
     if (sheet) closeSheet();
     else if (isPromptVisible) prompt.snooze();
-    else setIsOverlayLowered(true);
+    else setLoweredSurgeId(surge?.id);
   };
   return { cover, isOverlayVisible, showSheet, showOverlay, dismissCover };
 }
