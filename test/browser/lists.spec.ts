@@ -1,6 +1,8 @@
 import { expect, test } from "./support/fixtures";
 
-test("a list keeps its layout and scroll offset while another screen covers it", async ({ app }) => {
+test("a list keeps its layout and scroll offset while another screen covers it", async ({
+  app,
+}) => {
   await app.launch("access=full");
   await app.selectTab("Foundation");
   const articleCard = app.getButton(/^When to call/);
