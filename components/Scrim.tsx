@@ -8,7 +8,7 @@ import { usePalette } from "@/lib/hooks/useTheme";
 
 import { useCover } from "./cover";
 
-export const FADE_IN = {
+const FADE_IN = {
   animationName: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
   animationDuration: 220,
   animationTimingFunction: "ease-out",

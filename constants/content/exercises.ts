@@ -2,7 +2,7 @@ import type { PelvicExercise } from "@/lib/rules/exercises";
 
 import type { Emblem } from "../icons";
 
-export type ExerciseCard = PelvicExercise & Emblem & { purpose: string; about: string };
+type ExerciseCard = PelvicExercise & Emblem & { purpose: string; about: string };
 
 export const EXERCISES: readonly ExerciseCard[] = [
   {

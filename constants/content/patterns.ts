@@ -2,7 +2,7 @@ import type { BreathingPattern } from "@/lib/rules/exercises";
 
 import type { Emblem } from "../icons";
 
-export type PatternCard = BreathingPattern & Emblem & { purpose: string; about: string };
+type PatternCard = BreathingPattern & Emblem & { purpose: string; about: string };
 
 const BOX: PatternCard = {
   id: "box",

@@ -15,7 +15,8 @@ test("a list keeps its layout and scroll offset while another screen covers it",
 });
 
 test("a log of 3,000 surges mounts only the rows near the viewport", async ({ app }) => {
-  await app.launch("access=full&surges=3000");
+  // The real clock, because seeding a session of this size waits for a timer.
+  await app.relaunch("access=full&surges=3000");
 
   await app.tapButtons("Settings", "Back");
 
