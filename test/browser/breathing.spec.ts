@@ -1,3 +1,4 @@
+import { parseLocalTime } from "./support/appDriver";
 import { expect, test } from "./support/fixtures";
 import {
   BOX_PHASES,
@@ -87,6 +88,18 @@ test("the maximum of 30 rounds of 4-7-8 ends at 570 seconds", async ({ app }) =>
 
   await expect(app.getByTestId("practice-done")).toBeVisible();
   await expectSinglePracticeLog(app, { refId: "4-7-8", roundsDone: 30, durationSec: 570 });
+});
+
+test("End at the moment of completion saves one log", async ({ app }) => {
+  await app.launch("access=free", parseLocalTime("2027-03-05T09:00:00"));
+  await app.tapButtons(/^Box Breathing/, "Start");
+  // Setting the time fires no timer, so the tap precedes the automatic completion.
+  await app.page.clock.setSystemTime(parseLocalTime("2027-03-05T09:01:36"));
+
+  await app.tapButtons("End");
+  await app.runClock(2);
+
+  await expectSinglePracticeLog(app, { refId: "box", roundsDone: 6, durationSec: 96 });
 });
 
 test("going back before Start saves no log", async ({ app }) => {

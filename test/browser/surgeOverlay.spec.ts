@@ -2,6 +2,8 @@ import type { AppDriver } from "./support/appDriver";
 import { expect, test } from "./support/fixtures";
 import { expectBreathingPhase, SURGE_PHASES } from "./support/practice";
 
+const [, EXHALE_PHASE] = SURGE_PHASES;
+
 /** Seeks the affirmation's CSS animation to each of `timesMs` and returns the opacity there. */
 function sampleAffirmationOpacity(app: AppDriver, timesMs: number[]): Promise<number[]> {
   const container = app.getByTestId("surge-affirmation").locator("..");
@@ -86,6 +88,17 @@ test("lowering the overlay leaves the surge running", async ({ app }) => {
   await expect(app.page.getByRole("timer")).toHaveText("0:12");
 });
 
+test("a lowered overlay can be raised again mid-phase", async ({ app }) => {
+  await app.launch("access=free&surges=0");
+  await app.tapButtons("Surge Starts");
+  await app.getByTestId("lower-overlay").click();
+  await app.runClock(5);
+
+  await app.tapButtons("Show the breathing guide");
+
+  await expectBreathingPhase(app, EXHALE_PHASE, 1);
+});
+
 test("a lowered overlay returns for the next surge", async ({ app }) => {
   await app.launch("access=free&surges=0");
   await app.tapButtons("Surge Starts");
@@ -100,7 +113,6 @@ test("a lowered overlay returns for the next surge", async ({ app }) => {
 });
 
 test("a relaunch resumes the overlay mid-phase", async ({ app }) => {
-  const [, exhale] = SURGE_PHASES;
   await app.launch("access=full&surges=0");
   await app.tapButtons("Surge Starts");
   await app.fastForwardClock(26);
@@ -108,5 +120,5 @@ test("a relaunch resumes the overlay mid-phase", async ({ app }) => {
   await app.relaunch();
 
   await expect(app.page.getByRole("timer")).toHaveText("0:26");
-  await expectBreathingPhase(app, exhale, 2);
+  await expectBreathingPhase(app, EXHALE_PHASE, 2);
 });
