@@ -2,7 +2,7 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, so that launch pays only for the first screen.
+// Inline requires evaluate a module without side effects on first use, rather than at launch.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

@@ -1,19 +1,26 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, Ref } from "react";
+import { type ReactElement, type Ref, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
 
-// Left on, it lets a new top row land out of sight.
-const FOLLOW_THE_TOP = { disabled: true };
+// With `maintainVisibleContentPosition` enabled, a new first row is inserted above the viewport.
+const DISABLED = { disabled: true };
+// The default batch of 2 takes several layout passes to fill a screen.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
+const DRAW_DISTANCE = 250;
 
 /** Rows are recycled, so they must hold no state of their own. */
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
+  // Off-screen rows are mounted only after the first paint.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <FlashList
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      maintainVisibleContentPosition={DISABLED}
+      overrideProps={OVERRIDE_PROPS}
+      drawDistance={drawDistance}
       contentContainerStyle={styles.content}
       {...props}
     />

@@ -5,13 +5,13 @@ import { Text } from "@/components/Text";
 import { useSecondsSince } from "@/lib/hooks/useClock";
 import { timerText } from "@/lib/rules/durations";
 
-type Props = Omit<ComponentProps<typeof Text>, "style"> & { since: number; hidden?: boolean };
+type Props = Omit<ComponentProps<typeof Text>, "style"> & { since: number };
 
 /** A component of its own, so that a tick draws this figure and nothing else. */
-export function RunningTime({ since, hidden, ...text }: Props): ReactElement {
+export function RunningTime({ since, ...text }: Props): ReactElement {
   return (
     <Text role="timer" style={styles.figures} {...text}>
-      {timerText(useSecondsSince(since, !hidden))}
+      {timerText(useSecondsSince(since))}
     </Text>
   );
 }

@@ -23,10 +23,10 @@ export function Home(): ReactElement {
       tabBar={() => null}
       screenOptions={{ headerShown: false }}
     >
-      <Tabs.Screen name="Breathe" getComponent={() => BreatheScreen} />
-      <Tabs.Screen name="Affirmations" getComponent={() => AffirmationsScreen} />
-      <Tabs.Screen name="Foundation" getComponent={() => FoundationScreen} />
-      <Tabs.Screen name="Labour" getComponent={() => LabourScreen} />
+      <Tabs.Screen name="Breathe" component={BreatheScreen} />
+      <Tabs.Screen name="Affirmations" component={AffirmationsScreen} />
+      <Tabs.Screen name="Foundation" component={FoundationScreen} />
+      <Tabs.Screen name="Labour" component={LabourScreen} />
     </Tabs.Navigator>
   );
 }

@@ -35,7 +35,6 @@ function useFirstLaunch(): boolean {
   return !onboarded && !hasSessions && !hasUnreadable;
 }
 
-/** With Metro's inline requires, `getComponent` loads a screen's code only when it first opens. */
 export function Navigation(): ReactElement {
   const { isNight, ground } = usePalette();
   const firstLaunch = useFirstLaunch();
@@ -47,24 +46,24 @@ export function Navigation(): ReactElement {
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {firstLaunch ? (
-          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         ) : (
           <>
             <Stack.Screen name="Home" component={Home} />
-            <Stack.Screen name="AffirmationEditor" getComponent={() => AffirmationEditorScreen} />
+            <Stack.Screen name="AffirmationEditor" component={AffirmationEditorScreen} />
             <Stack.Group screenLayout={({ children }) => <AboveSurgeBar>{children}</AboveSurgeBar>}>
-              <Stack.Screen name="BreathingSession" getComponent={() => BreathingSessionScreen} />
-              <Stack.Screen name="PracticeHistory" getComponent={() => PracticeHistoryScreen} />
-              <Stack.Screen name="Affirmation" getComponent={() => AffirmationScreen} />
-              <Stack.Screen name="PelvicSession" getComponent={() => PelvicSessionScreen} />
-              <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
-              <Stack.Screen name="PastSessions" getComponent={() => PastSessionsScreen} />
-              <Stack.Screen name="PastSession" getComponent={() => PastSessionScreen} />
-              <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-              <Stack.Screen name="About" getComponent={() => AboutScreen} />
+              <Stack.Screen name="BreathingSession" component={BreathingSessionScreen} />
+              <Stack.Screen name="PracticeHistory" component={PracticeHistoryScreen} />
+              <Stack.Screen name="Affirmation" component={AffirmationScreen} />
+              <Stack.Screen name="PelvicSession" component={PelvicSessionScreen} />
+              <Stack.Screen name="Article" component={ArticleScreen} />
+              <Stack.Screen name="PastSessions" component={PastSessionsScreen} />
+              <Stack.Screen name="PastSession" component={PastSessionScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="About" component={AboutScreen} />
               <Stack.Screen
                 name="Paywall"
-                getComponent={() => PaywallScreen}
+                component={PaywallScreen}
                 options={{ animation: "slide_from_bottom" }}
               />
             </Stack.Group>

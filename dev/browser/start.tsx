@@ -1,5 +1,5 @@
 import { Root } from "@/app/Root";
-import { phoneClock } from "@/lib/device/clock";
+import { type Clock, phoneClock } from "@/lib/device/clock";
 import { createValue } from "@/lib/state/value";
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
@@ -17,6 +17,8 @@ export async function startInBrowser(): Promise<void> {
   const address = new URL(location.href);
   const options = address.searchParams;
   const billing = createBrowserBilling(options);
+  // expo-localization reports no 24-hour preference in a browser.
+  const clock: Clock = { ...phoneClock, uses24Hours: () => options.get("hours") === "24" };
   const shared$ = createValue<string | undefined>(undefined);
 
   if (DATA_OPTIONS.some((name) => options.has(name))) {
@@ -30,7 +32,7 @@ export async function startInBrowser(): Promise<void> {
   registerRootComponent((): ReactElement => (
     <Root
       billing={billing}
-      clock={phoneClock}
+      clock={clock}
       secureStorage={browserSecureStorage}
       share={async (text) => shared$.set(text)}
       DatePicker={BrowserDatePicker}

@@ -1,10 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useSyncExternalStore } from "react";
+import { createContext, use, useSyncExternalStore } from "react";
 
 import { isForeground, onForegroundChange } from "@/lib/device/foreground";
 
-/** Whether she can see this screen. Visited tabs stay mounted, so being mounted does not say. */
+/** True for a subtree that an opaque view covers. */
+export const OccludedContext = createContext(false);
+
+/** Whether the component is visible. Visited tabs stay mounted, so mounting does not imply it. */
 export function useInFront(): boolean {
-  const focused = useIsFocused();
-  return useSyncExternalStore(onForegroundChange, isForeground) && focused;
+  const isFocused = useIsFocused();
+  const isOccluded = use(OccludedContext);
+  return useSyncExternalStore(onForegroundChange, isForeground) && isFocused && !isOccluded;
 }

@@ -1,16 +1,17 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
+import { lightFormat } from "date-fns/lightFormat";
 
 /** What wording a time depends on, besides the time itself. */
 export type Wall = { now: number; uses24Hours: boolean };
 
 export function timeText(at: number, uses24Hours: boolean): string {
-  return format(at, uses24Hours ? "HH:mm" : "h:mm aaa");
+  return lightFormat(at, uses24Hours ? "HH:mm" : "h:mm aaa");
 }
 
 export function exactTimeText(at: number, uses24Hours: boolean): string {
-  return format(at, uses24Hours ? "HH:mm:ss" : "h:mm:ss aaa");
+  return lightFormat(at, uses24Hours ? "HH:mm:ss" : "h:mm:ss aaa");
 }
 
 export function dayText(at: number): string {

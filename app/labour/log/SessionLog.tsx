@@ -7,7 +7,7 @@ import { SPACE } from "@/constants/theme";
 import { useFullAccess } from "@/lib/hooks/useAccess";
 import { useUses24Hours } from "@/lib/hooks/useStore";
 import { logEntries, type LogEntry } from "@/lib/rules/labour/log";
-import { type LabourSession, openSurge } from "@/lib/rules/labour/session";
+import type { LabourSession } from "@/lib/rules/labour/session";
 
 import { BreakDivider, DayHeading, NoteLine } from "./LogLines";
 import { ColumnHeadings, SurgeLine } from "./SurgeLine";
@@ -23,11 +23,9 @@ export function SessionLog({ session, header, show }: Props): ReactElement {
   const list = useRef<FlashListRef<LogEntry>>(null);
   const entries = logEntries(session);
 
-  // However far she had scrolled, the latest figures are there when the surge is over.
-  const surging = openSurge(session) !== undefined;
-  useEffect(() => {
-    if (surging) list.current?.scrollToTop();
-  }, [surging]);
+  // A new surge scrolls its row and the averages back into view.
+  const newestSurgeId = session.surges.at(-1)?.id;
+  useEffect(() => list.current?.scrollToTop(), [newestSurgeId]);
 
   const renderItem = ({ item }: { item: LogEntry }): ReactElement => {
     switch (item.kind) {

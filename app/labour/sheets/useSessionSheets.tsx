@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 
+import { DeferredMount } from "@/components/DeferredMount";
 import { findRow } from "@/lib/rules/labour/figures";
 import { isBrief, type LabourSession, openSurge } from "@/lib/rules/labour/session";
 
@@ -38,12 +39,23 @@ function renderSheet(sheet: SessionSheet, props: SessionProps): ReactElement | u
     case "deleteSession":
       return <DeleteSession session={session} />;
     case "surge":
+      return row && <SurgeDetailSheet {...props} row={row} justEnded={false} />;
     case "justEnded":
       return (
-        row && <SurgeDetailSheet {...props} row={row} justEnded={sheet.kind === "justEnded"} />
+        row && (
+          <DeferredMount>
+            <SurgeDetailSheet {...props} row={row} justEnded />
+          </DeferredMount>
+        )
       );
     case "keep":
-      return row && <KeepSurge row={row} show={show} />;
+      return (
+        row && (
+          <DeferredMount>
+            <KeepSurge row={row} show={show} />
+          </DeferredMount>
+        )
+      );
     case "times":
       return row && <AdjustTimesSheet {...props} row={row} />;
   }

@@ -1,8 +1,10 @@
-import { type ReactElement, useDeferredValue } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AnimationPreloader } from "@/components/AnimationPreloader";
 import { RoundButton } from "@/components/RoundButton";
 import { MagicTapView } from "@/lib/device/MagicTapView";
+import { OccludedContext } from "@/lib/hooks/useInFront";
 import { useStayAwake } from "@/lib/hooks/useStayAwake";
 import { useSurgeControl } from "@/lib/hooks/useSurgeControl";
 import type { LabourSession } from "@/lib/rules/labour/session";
@@ -15,13 +17,19 @@ import { TabScreen } from "../../navigation/TabScreen";
 import { SessionLog } from "../log/SessionLog";
 import { MenuButton } from "../sheets/MenuSheet";
 
+/** Follows `session` at low priority, and not at all while the overlay hides the log. */
+function useLogSession(session: LabourSession, isLogHidden: boolean): LabourSession {
+  const [logSession, setLogSession] = useState(session);
+  if (!isLogHidden && logSession !== session) setLogSession(session);
+  return useDeferredValue(logSession);
+}
+
 export function Tracker({ session }: { session: LabourSession }): ReactElement {
   const { cover, isOverlayVisible, showSheet, showOverlay, dismissCover } =
     useTrackerCover(session);
   const { bottom, clearance } = useDockLayout();
   const { open, press } = useSurgeControl();
-  // The button and the cover render first; the log under them renders at low priority.
-  const deferredSession = useDeferredValue(session);
+  const logSession = useLogSession(session, isOverlayVisible);
   const isLogHidden = useDeferredValue(isOverlayVisible);
   useStayAwake(true);
 
@@ -44,19 +52,16 @@ export function Tracker({ session }: { session: LabourSession }): ReactElement {
         dock={{ view: <SurgeDock />, height: clearance }}
       >
         <View style={[styles.fill, { marginBottom: clearance - bottom }]}>
-          <SessionLog
-            session={deferredSession}
-            show={showSheet}
-            header={
-              <TrackerHero
-                surges={deferredSession.surges}
-                hidden={isLogHidden}
-                onShowOverlay={showOverlay}
-              />
-            }
-          />
+          <OccludedContext value={isLogHidden}>
+            <SessionLog
+              session={logSession}
+              show={showSheet}
+              header={<TrackerHero surges={logSession.surges} onShowOverlay={showOverlay} />}
+            />
+          </OccludedContext>
         </View>
       </TabScreen>
+      <AnimationPreloader />
     </MagicTapView>
   );
 }

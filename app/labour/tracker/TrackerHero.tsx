@@ -37,9 +37,9 @@ function FirstSurgePrompt(): ReactElement {
   );
 }
 
-type Props = { surges: readonly Surge[]; hidden: boolean; onShowOverlay(): void };
+type Props = { surges: readonly Surge[]; onShowOverlay(): void };
 
-export function TrackerHero({ surges, hidden, onShowOverlay }: Props): ReactElement {
+export function TrackerHero({ surges, onShowOverlay }: Props): ReactElement {
   const lastSurge = surges.at(-1);
   const isSurgeOpen = lastSurge !== undefined && lastSurge.endAt === undefined;
   // The compact layout keeps the newest row visible above the surge button.
@@ -54,7 +54,6 @@ export function TrackerHero({ surges, hidden, onShowOverlay }: Props): ReactElem
           <View style={isCompact && styles.compactRow}>
             <RunningTime
               since={lastSurge.startAt}
-              hidden={hidden}
               variant={isCompact ? "hero" : "clock"}
               maxFontSizeMultiplier={1.2}
             />
@@ -66,7 +65,7 @@ export function TrackerHero({ surges, hidden, onShowOverlay }: Props): ReactElem
       ) : (
         <FirstSurgePrompt />
       )}
-      {isSurgeOpen && !hidden && (
+      {isSurgeOpen && (
         <Button
           look="plain"
           icon="chevron-up"

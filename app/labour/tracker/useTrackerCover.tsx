@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 
 import { useClock } from "@/lib/hooks/useClock";
 import { useStore, useValue } from "@/lib/hooks/useStore";
@@ -47,10 +47,12 @@ export function useTrackerCover(session: LabourSession): TrackerCover {
   const [loweredSurgeId, setLoweredSurgeId] = useState<string>();
 
   const isOverlayVisible = surge !== undefined && surge.id !== loweredSurgeId;
+  // The overlay mounts in a low-priority render, so the button's new state is painted first.
+  const isOverlayMounted = useDeferredValue(isOverlayVisible) && isOverlayVisible;
   const isPromptVisible = surge !== undefined && prompt.isDue && !sheet;
-  const cover = (isOverlayVisible || isPromptVisible || sheet) && (
+  const cover = (isOverlayMounted || isPromptVisible || sheet) && (
     <>
-      {isOverlayVisible && (
+      {isOverlayMounted && (
         <SurgeOverlay
           surge={surge}
           surgesBefore={session.surges.length - 1}
