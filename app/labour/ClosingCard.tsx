@@ -4,8 +4,10 @@ import { Button } from "@/components/Button";
 import { Footer, Scroll } from "@/components/Scroll";
 import { Vignette } from "@/components/Vignette";
 import { PICTURES } from "@/constants/pictures";
+import { useClock } from "@/lib/hooks/useClock";
 import { useStore } from "@/lib/hooks/useStore";
-import type { LabourSession } from "@/lib/rules/labour/session";
+import { HOUR, MINUTE } from "@/lib/rules/durations";
+import { type LabourSession, timingUntil } from "@/lib/rules/labour/session";
 
 import { TabScreen } from "../navigation/TabScreen";
 import { EndedSession } from "./past/EndedSession";
@@ -23,8 +25,15 @@ const AFTER_STOPPING = {
 };
 
 export function ClosingCard({ session }: { session: LabourSession }): ReactElement {
-  const { editing } = useStore();
+  const { editing, timing } = useStore();
   const { cover, show, close } = useSessionSheets(session);
+  // If Done was never tapped, the next labour must not be appended to this session by default.
+  const isStale = useClock((now) => now - timingUntil(session) > HOUR, { every: MINUTE });
+  const offersNewSession = isStale && session.state === "stopped";
+  const startNewSession = (): void => {
+    editing.putAwayClosingCard(session);
+    timing.startSession();
+  };
   return (
     <TabScreen
       actions={<MenuButton onPress={() => show({ kind: "menu" })} />}
@@ -39,7 +48,12 @@ export function ClosingCard({ session }: { session: LabourSession }): ReactEleme
         <EndedSession session={session} show={show} />
       </Scroll>
       <Footer>
-        <Button label="Done" onPress={() => editing.putAwayClosingCard(session)} />
+        {offersNewSession && <Button label="Start Labour Session" onPress={startNewSession} />}
+        <Button
+          look={offersNewSession ? "plain" : "filled"}
+          label="Done"
+          onPress={() => editing.putAwayClosingCard(session)}
+        />
       </Footer>
     </TabScreen>
   );

@@ -29,7 +29,9 @@ export function NoSession(): ReactElement {
         sentence="When your surges begin, start here. One button times each, and you’ll be guided to breathe through it."
       />
       <Footer>
-        {resumable && <Button look="plain" label="Carry on timing" onPress={timing.carryOn} />}
+        {resumable?.state === "stopped" && (
+          <Button look="plain" label="Carry on timing" onPress={timing.carryOn} />
+        )}
         <Button label="Start Labour Session" onPress={timing.startSession} />
         <CareTeamFooter />
       </Footer>

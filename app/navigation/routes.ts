@@ -40,3 +40,9 @@ export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Route
 export function useRoutes(): NativeStackNavigationProp<Routes> {
   return useNavigation();
 }
+
+/** Returns a function that pops every stacked screen and selects the Labour tab. */
+export function useOpenLabourTab(): () => void {
+  const routes = useRoutes();
+  return () => routes.navigate("Home", { screen: "Labour" }, { pop: true });
+}

@@ -106,3 +106,14 @@ test.describe("a saved note", () => {
     await expect(app.getButton(NOTE_ROW)).toBeVisible();
   });
 });
+
+test("an overlong draft stays with the note that it extends", async ({ app }) => {
+  const overlongText = "a".repeat(1001);
+  await app.selectMenuItem("Add Note");
+  await app.getTextbox("Note").fill("Bath");
+  await app.getTextbox("Note").fill(overlongText);
+
+  await app.tapButtons("Close", /Bath$/);
+
+  await expect(app.getTextbox("Note")).toHaveValue(overlongText);
+});

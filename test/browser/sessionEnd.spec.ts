@@ -94,3 +94,37 @@ test.describe("the closing card", () => {
     await expect.poll(() => app.readDocuments("session")).toEqual([]);
   });
 });
+
+test("a closing card left open for a week offers a new session", async ({ app }) => {
+  await app.launch("access=free&surges=6");
+  await app.selectMenuItem("End Session");
+  await app.tapButtons("Stopped");
+  await app.fastForwardClock(7 * 24 * 60 * 60);
+
+  await app.tapButtons("Start Labour Session");
+
+  await expect(app.getByText("Here when you need it")).toBeVisible();
+});
+
+test.describe("after the closing card of a birth", () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launch("access=full&surges=2");
+    await app.selectMenuItem("End Session");
+    await app.tapButtons("Baby is here", "Done");
+  });
+
+  test("the Labour tab does not offer Carry on timing", async ({ app }) => {
+    await expect(app.getButton("Start Labour Session")).toBeVisible();
+    await expect(app.getButton("Carry on timing")).toHaveCount(0);
+  });
+
+  test("the past session resumes only after a confirmation", async ({ app }) => {
+    await app.selectMenuItem("Past Sessions");
+    await app.tapButtons(/Baby is here/, "Carry on timing");
+    await expect(app.getByText(/clears the time of birth/)).toBeVisible();
+
+    await app.tapButtons("Carry on");
+
+    await expect(app.getByTestId("surge-start")).toBeVisible();
+  });
+});

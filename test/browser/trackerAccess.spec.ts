@@ -79,3 +79,17 @@ test.describe("when access expires mid-session", () => {
     await expect(app.getButton("Note at 2:44 am: Feeling calm, locked")).toBeVisible();
   });
 });
+
+test("a note sheet that an expiry closed does not reopen after a purchase", async ({
+  app,
+  page,
+}) => {
+  await app.launchMinuteBeforeExpiry("surges=2");
+  await app.selectMenuItem("Add Note");
+  await app.runClock(61);
+
+  await app.tapButtons("Averages, locked", /^Purchase/);
+
+  await expect(app.getButton("Labour menu")).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});

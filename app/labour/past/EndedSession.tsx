@@ -6,26 +6,25 @@ import { usePart, useStore } from "@/lib/hooks/useStore";
 import { resumableSession } from "@/lib/rules/labour/history";
 import { closingFacts } from "@/lib/rules/labour/summary";
 
-import { useRoutes } from "../../navigation/routes";
 import { Facts } from "../Facts";
 import type { SessionProps } from "../sheets/sheet";
+import { useResumeSession } from "../useResumeSession";
 import { useShareSummary } from "../useShareSummary";
 
 /** How a session went and what she can do with it, on the closing card and in Past Sessions. */
 export function EndedSession({ session, show }: SessionProps): ReactElement {
-  const { sessions$, timing } = useStore();
-  const routes = useRoutes();
+  const { sessions$ } = useStore();
+  const resumeSession = useResumeSession();
   const shareSummary = useShareSummary();
   const resumable = usePart(sessions$, resumableSession) === session;
-  const carryOn = (): void => {
-    timing.carryOn();
-    routes.navigate("Home", { screen: "Labour" }, { pop: true });
-  };
+  // Resuming clears the time of birth. On the closing card that only undoes the last tap.
+  const needsConfirmation = session.state === "birth" && !session.closingCardOpen;
+  const handleResume = needsConfirmation ? (): void => show({ kind: "resume" }) : resumeSession;
   return (
     <>
       <ButtonRow>
         <Button inRow look="tinted" label="Share Summary" onPress={() => shareSummary(session)} />
-        {resumable && <Button inRow look="tinted" label="Carry on timing" onPress={carryOn} />}
+        {resumable && <Button inRow look="tinted" label="Carry on timing" onPress={handleResume} />}
       </ButtonRow>
       <Facts facts={closingFacts(session, useWall())} />
       <ButtonRow>

@@ -34,9 +34,9 @@ export function NoteSheet({ sessionId, original }: Props): ReactElement {
     if (kept) editing.putNote(kept);
     else editing.withdrawNote(revised);
   };
-  const field = useNoteText(original?.id ?? sessionId, original?.text, (text = "") =>
-    revise({ ...note, text }),
-  );
+  // Once the note is saved, an overlong draft belongs to it rather than to the next Add Note.
+  const draftKey = original || note.text ? note.id : sessionId;
+  const field = useNoteText(draftKey, original?.text, (text = "") => revise({ ...note, text }));
   const error =
     field.error ?? (note.text ? undefined : "The note is empty. A word or two is enough.");
 

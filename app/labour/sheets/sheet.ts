@@ -2,7 +2,8 @@ import type { LabourSession, SessionNote } from "@/lib/rules/labour/session";
 
 /** Which sheet is open over a session. */
 export type SessionSheet =
-  | { kind: "menu" | "call" | "number" | "missedSurge" | "end" | "birthTime" | "deleteSession" }
+  | { kind: "menu" | "call" | "number" | "missedSurge" | "end" }
+  | { kind: "birthTime" | "resume" | "deleteSession" }
   | { kind: "surge" | "justEnded" | "keep" | "times"; surgeId: string }
   | { kind: "note"; note?: SessionNote };
 

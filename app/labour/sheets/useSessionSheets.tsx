@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 
 import { DeferredMount } from "@/components/DeferredMount";
 import { findRow } from "@/lib/rules/labour/figures";
-import { isBrief, type LabourSession, openSurge } from "@/lib/rules/labour/session";
+import { isActive, isBrief, type LabourSession, openSurge } from "@/lib/rules/labour/session";
 
 import { BirthTimeSheet } from "./BirthTimeSheet";
 import { CallSheet } from "./CallSheet";
@@ -12,6 +12,7 @@ import { EndSessionSheet } from "./EndSessionSheet";
 import { KeepSurge } from "./KeepSurge";
 import { MenuSheet } from "./MenuSheet";
 import { NoteSheet } from "./NoteSheet";
+import { ResumeAfterBirth } from "./ResumeAfterBirth";
 import type { SessionProps, SessionSheet, ShowSheet } from "./sheet";
 import { SurgeDetailSheet } from "./SurgeDetailSheet";
 import { AdjustTimesSheet, MissedSurgeSheet } from "./SurgeTimesSheets";
@@ -23,7 +24,7 @@ function renderSheet(sheet: SessionSheet, props: SessionProps): ReactElement | u
   const row = "surgeId" in sheet ? findRow(session.surges, sheet.surgeId) : undefined;
   switch (sheet.kind) {
     case "menu":
-      return <MenuSheet timing={session.state === "active" ? props : undefined} />;
+      return <MenuSheet timing={isActive(session) ? props : undefined} />;
     case "call":
       return <CallSheet {...props} />;
     case "number":
@@ -36,6 +37,8 @@ function renderSheet(sheet: SessionSheet, props: SessionProps): ReactElement | u
       return <EndSessionSheet />;
     case "birthTime":
       return <BirthTimeSheet session={session} />;
+    case "resume":
+      return <ResumeAfterBirth />;
     case "deleteSession":
       return <DeleteSession session={session} />;
     case "surge":
@@ -61,8 +64,13 @@ function renderSheet(sheet: SessionSheet, props: SessionProps): ReactElement | u
   }
 }
 
-/** `openSurgeId` is the surge that was open when `sheet` was set. */
-type SheetState = { sheet?: SessionSheet; openSurgeId?: string };
+type SheetState = {
+  sheet?: SessionSheet;
+  /** The surge that was open when `sheet` was set. */
+  openSurgeId?: string;
+  /** Whether access was locked when `sheet` was set. */
+  wasLocked?: boolean;
+};
 
 function getSheetAfterSurge(session: LabourSession, surgeId?: string): SessionSheet | undefined {
   const surge = session.surges.findLast(({ id }) => id === surgeId);
@@ -86,12 +94,14 @@ export function useSessionSheets(session: LabourSession): SessionSheets {
 
   const close = (): void => setState((current) => ({ ...current, sheet: undefined }));
   const show: ShowSheet = (sheet) => {
-    setState((current) => ({ ...current, sheet }));
+    setState((current) => ({ ...current, sheet, wasLocked: locked }));
     if (locked && sheet.kind === "note") showPaywall();
   };
 
   // A locked note sheet is pending under the Paywall: a purchase reveals it, and leaving cancels it.
   const isPending = locked && state.sheet?.kind === "note";
+  // An expiry closes an open note sheet, which would otherwise reopen with stale text.
+  if (isPending && !state.wasLocked) close();
   const cancelPendingSheet = useEffectEvent(close);
   useEffect(
     () => (isPending ? navigation.addListener("focus", () => cancelPendingSheet()) : undefined),
