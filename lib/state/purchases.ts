@@ -69,13 +69,22 @@ export function createPurchases(needs: Needs): Purchases {
       return status.price;
     }, undefined);
 
+  let purchaseInFlight: Promise<StoreOutcome> | undefined;
+
+  /** Concurrent calls, as from a reopened Paywall, share one store request. */
+  function requestPurchase(): Promise<StoreOutcome> {
+    purchaseInFlight ??= ask(async (store) => {
+      const result = await store.purchase(PRODUCT_ID);
+      if (result.kind === "pending") setPrefs({ approvalAskedAt: clock.now() });
+      return result.kind === "purchased" ? takeUp(result) : result;
+    }, UNREACHABLE).finally(() => {
+      purchaseInFlight = undefined;
+    });
+    return purchaseInFlight;
+  }
+
   return {
-    purchase: () =>
-      ask(async (store) => {
-        const result = await store.purchase(PRODUCT_ID);
-        if (result.kind === "pending") setPrefs({ approvalAskedAt: clock.now() });
-        return result.kind === "purchased" ? takeUp(result) : result;
-      }, UNREACHABLE),
+    purchase: requestPurchase,
     restore: () =>
       ask(async (store) => {
         const latest = await store.restore();

@@ -39,6 +39,13 @@ describe("purchase", () => {
     expect(purchaseSpy.mock.calls).toEqual([["cradletide_full_access_12_months"]]);
   });
 
+  it("sends one request for concurrent calls", async () => {
+    const { billing, purchases } = createFixture();
+    const purchaseSpy = jest.spyOn(billing, "purchase");
+    await Promise.all([purchases.purchase(), purchases.purchase()]);
+    expect(purchaseSpy).toHaveBeenCalledTimes(1);
+  });
+
   it("grants 12 months", async () => {
     const { entitlement$, purchases } = createFixture();
     expect(await purchases.purchase()).toEqual({ kind: "granted", expiresAt: EXPIRES_AT });
