@@ -10,6 +10,7 @@ import { useFullAccess } from "@/lib/hooks/useAccess";
 import { useWall } from "@/lib/hooks/useClock";
 import { usePregnancy } from "@/lib/hooks/usePregnancy";
 import { usePref } from "@/lib/hooks/useStore";
+import { useShortScreen } from "@/lib/hooks/useTheme";
 import { SECOND } from "@/lib/rules/durations";
 import { callFacts } from "@/lib/rules/labour/call";
 import { dialString } from "@/lib/rules/phoneNumber";
@@ -26,6 +27,8 @@ export function CallSheet({ session, show }: SessionProps): ReactElement {
   const shareSummary = useShareSummary();
   const facts = callFacts(session, useWall(SECOND), useFullAccess());
   const typedNumber = usePref("careTeamNumber");
+  // On a short screen the facts come first, so that none is below the fold during a call.
+  const isShortScreen = useShortScreen();
   const [cannotDial, setCannotDial] = useState(false);
 
   const call = async (): Promise<void> => {
@@ -36,6 +39,7 @@ export function CallSheet({ session, show }: SessionProps): ReactElement {
 
   return (
     <Sheet title="For the call" subtitle={pregnancy && `${pregnancyText(pregnancy)} pregnant`}>
+      {isShortScreen && <Facts facts={facts} />}
       <ButtonRow>
         <Button inRow look="tinted" icon="call" label="Call" onPress={call} />
         <Button inRow look="tinted" label="Share Summary" onPress={() => shareSummary(session)} />
@@ -44,7 +48,7 @@ export function CallSheet({ session, show }: SessionProps): ReactElement {
         <Notice text={`The call didn’t start. Your care team’s number is ${typedNumber}.`} />
       )}
       <View>
-        <Facts facts={facts} />
+        {!isShortScreen && <Facts facts={facts} />}
         <Button
           look="plain"
           icon="book-outline"

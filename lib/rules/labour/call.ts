@@ -99,9 +99,13 @@ export function buildAverageFacts({ surges }: LabourSession): Fact[] {
   return facts;
 }
 
-/** A midwife asks about the waters however long ago they broke, so that note never drops off. */
-function noteFacts({ notes }: LabourSession, wall: Wall): Fact[] {
-  return [...notes]
+/** The latest session and surge notes. One that mentions `WATERS_BROKE` is always included. */
+function buildNoteFacts({ notes, surges }: LabourSession, wall: Wall): Fact[] {
+  const surgeNotes = surges.flatMap(({ note, startAt }) =>
+    note ? { text: note, at: startAt } : [],
+  );
+  return [...surgeNotes, ...notes]
+    .sort((first, second) => first.at - second.at)
     .reverse()
     .filter(({ text }, index) => index < LATEST_NOTES || mentions(text, WATERS_BROKE))
     .map(({ text, at }) => ({ label: oneLine(text), value: momentText(at, wall) }));
@@ -115,6 +119,6 @@ export function callFacts(session: LabourSession, wall: Wall, fullAccess: boolea
   return [
     { label: "Timing since", value: momentText(since, wall) + span },
     ...buildCountFacts(session.surges, wall),
-    ...(fullAccess ? [...buildAverageFacts(session), ...noteFacts(session, wall)] : []),
+    ...(fullAccess ? [...buildAverageFacts(session), ...buildNoteFacts(session, wall)] : []),
   ];
 }

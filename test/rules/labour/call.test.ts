@@ -176,6 +176,16 @@ describe("callFacts: notes", () => {
     ]);
   });
 
+  it("includes surge notes, in time order", () => {
+    const session = buildSession([buildSurge(3, { note: "waters broke" })], {
+      notes: [buildNote(2, "Bath")],
+    });
+    expect(callFacts(session, buildWallClock(6), true).slice(-2)).toEqual([
+      { label: "waters broke", value: "10:03" },
+      { label: "Bath", value: "10:02" },
+    ]);
+  });
+
   it("omits notes and averages on the free tier", () => {
     const facts = callFacts(buildSession([0, 4], { notes }), buildWallClock(6), false);
     expect(facts.map(({ label }) => label)).toEqual(["Timing since", TEN_MINUTE_LABEL, HOUR_LABEL]);
