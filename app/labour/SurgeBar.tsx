@@ -8,27 +8,34 @@ import { CORNER, SPACE } from "@/constants/theme";
 import { usePart, useStore } from "@/lib/hooks/useStore";
 import { useSessionActive, useSurgeControl } from "@/lib/hooks/useSurgeControl";
 import { themedStyles } from "@/lib/hooks/useTheme";
-import { isActive } from "@/lib/rules/labour/session";
+import { isActive, isBrief, type Surge } from "@/lib/rules/labour/session";
 
 import { RunningTime } from "./RunningTime";
-import { useRoutes } from "../navigation/routes";
+import { useOpenLabourTab } from "../navigation/routes";
 
-/** Starts or ends a surge from anywhere else in the app. A start also brings up the overlay. */
+/** An open surge needs the overlay, and a brief or overlong one needs a prompt answered. */
+function needsTracker(surge: Surge): boolean {
+  return surge.endAt === undefined || isBrief(surge) || surge.durationUnknown === true;
+}
+
+/** Starts or ends a surge from any screen other than the tracker. */
 export function SurgeBar({ below = 0 }: { below?: number }): ReactElement | null {
   const styles = useStyles();
-  const routes = useRoutes();
+  const { sessions$ } = useStore();
+  const openLabourTab = useOpenLabourTab();
   const { open, label, press } = useSurgeControl();
-  const session = usePart(useStore().sessions$, (sessions) => sessions.find(isActive));
+  const session = usePart(sessions$, (sessions) => sessions.find(isActive));
   if (!session) return null;
 
   const last = session.surges.at(-1);
-  const onPress = (): void => {
-    press();
-    if (!open) routes.navigate("Home", { screen: "Labour" }, { pop: true });
+  const handlePress = (): void => {
+    if (!press()) return;
+    const surge = sessions$.get().find(isActive)?.surges.at(-1);
+    if (surge && needsTracker(surge)) openLabourTab();
   };
   return (
     <View style={[styles.bar, { paddingBottom: below + SPACE.sm }]}>
-      <Tappable label={label} testID="surge-bar" onPress={onPress} style={styles.button}>
+      <Tappable label={label} testID="surge-bar" onPress={handlePress} style={styles.button}>
         <Text variant="subheading" colour="onButton" maxFontSizeMultiplier={1.4}>
           {label}
         </Text>

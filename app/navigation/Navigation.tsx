@@ -50,11 +50,11 @@ export function Navigation(): ReactElement {
         ) : (
           <>
             <Stack.Screen name="Home" component={Home} />
-            <Stack.Screen name="AffirmationEditor" component={AffirmationEditorScreen} />
             <Stack.Group screenLayout={({ children }) => <AboveSurgeBar>{children}</AboveSurgeBar>}>
               <Stack.Screen name="BreathingSession" component={BreathingSessionScreen} />
               <Stack.Screen name="PracticeHistory" component={PracticeHistoryScreen} />
               <Stack.Screen name="Affirmation" component={AffirmationScreen} />
+              <Stack.Screen name="AffirmationEditor" component={AffirmationEditorScreen} />
               <Stack.Screen name="PelvicSession" component={PelvicSessionScreen} />
               <Stack.Screen name="Article" component={ArticleScreen} />
               <Stack.Screen name="PastSessions" component={PastSessionsScreen} />

@@ -7,9 +7,9 @@ import { usePart, useStore } from "./useStore";
 type SurgeControl = {
   open: Surge | undefined;
   label: "Surge Starts" | "Surge Ends";
-  /** Does what `label` says. */
-  press(): void;
-  end(answer?: { forgotten: boolean }): void;
+  /** Performs the action in `label`. Returns false if the double-tap guard ignored it. */
+  press(): boolean;
+  end(answer?: { forgotten: boolean }): boolean;
 };
 
 export function useSessionActive(): boolean {
@@ -21,16 +21,18 @@ export function useSurgeControl(): SurgeControl {
   const { sessions$, timing, cues } = useStore();
   const open = usePart(sessions$, (sessions) => openSurge(sessions.find(isActive)));
 
-  const start = (): void => {
-    if (!timing.startSurge()) return;
+  const start = (): boolean => {
+    if (!timing.startSurge()) return false;
     cues.signal("surgeStart");
     announce("Surge started");
+    return true;
   };
   const end: SurgeControl["end"] = (answer) => {
     const ended = timing.endSurge(answer);
-    if (!ended) return;
+    if (!ended) return false;
     cues.signal("surgeEnd");
     announce(`Surge ended, ${spokenDuration(ended)}`);
+    return true;
   };
   return open
     ? { open, label: "Surge Ends", press: () => end(), end }

@@ -47,3 +47,37 @@ test("the surge bar is removed when the session ends", async ({ app }) => {
   await expect(app.getByTestId("greeting")).toBeVisible();
   await expect(app.getByTestId("surge-bar")).toHaveCount(0);
 });
+
+test("a double tap on the bar's Surge Ends stays on the current screen", async ({ app }) => {
+  await app.launch("access=free&surges=1");
+  await app.tapButtons("Surge Starts", "Lower the breathing guide", "Settings");
+  await app.fastForwardClock(42);
+
+  await app.getByTestId("surge-bar").dblclick();
+
+  await expect(app.getByTestId("surge-bar")).toContainText("Surge Starts");
+  await expect(app.getHeading("Settings")).toBeVisible();
+});
+
+test("ending an overlong surge from the bar opens its detail", async ({ app }) => {
+  await app.launch("access=free&surges=1");
+  await app.tapButtons("Surge Starts", "Lower the breathing guide", "Settings");
+  await app.fastForwardClock(320);
+
+  await app.getByTestId("surge-bar").click();
+
+  await expect(app.getButton("Count it")).toBeVisible();
+});
+
+test("the bar starts a surge from the editor without discarding the draft", async ({ app }) => {
+  await app.launch("access=full&surges=1");
+  await app.selectTab("Affirmations");
+  await app.selectTab("Mine");
+  await app.tapButtons("Write your own");
+  await app.getTextbox("Affirmation").fill("I am nearly");
+
+  await app.tapButtons("Surge Starts", "Keep writing");
+
+  await expect(app.getButton("Surge Ends")).toBeVisible();
+  await expect(app.getTextbox("Affirmation")).toHaveValue("I am nearly");
+});
