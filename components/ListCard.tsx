@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import { themedStyles, useHasRoomForIcons } from "@/lib/hooks/useTheme";
+import { themedStyles } from "@/lib/hooks/useTheme";
 
 import { cardSurface } from "./Card";
 import { Icon } from "./Icon";
@@ -22,7 +22,6 @@ type Props = {
 
 export function ListCard({ leading, title, lines, locked, onPress, action }: Props): ReactElement {
   const styles = useStyles();
-  const hasRoomForIcons = useHasRoomForIcons();
   return (
     <View style={styles.card}>
       <Tappable
@@ -31,7 +30,7 @@ export function ListCard({ leading, title, lines, locked, onPress, action }: Pro
         onPress={onPress}
         style={styles.main}
       >
-        {hasRoomForIcons && leading}
+        {leading}
         <View style={styles.words}>
           <Text variant="subheading">{title}</Text>
           {lines.map((line) => (

@@ -3,7 +3,7 @@ import { Switch, View } from "react-native";
 
 import type { Emblem } from "@/constants/icons";
 import { SIZE, SPACE } from "@/constants/theme";
-import { themedStyles, useHasRoomForIcons, usePalette } from "@/lib/hooks/useTheme";
+import { themedStyles, usePalette } from "@/lib/hooks/useTheme";
 
 import { cardSurface } from "./Card";
 import { Icon } from "./Icon";
@@ -32,7 +32,7 @@ export function Row({
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {useHasRoomForIcons() && <IconDisc {...emblem} size={36} shape="tile" />}
+      <IconDisc {...emblem} size={36} shape="tile" />
       <View style={styles.words}>
         <Text>{label}</Text>
         {value && (

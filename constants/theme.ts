@@ -72,14 +72,7 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32
 
 export const CORNER = { tile: 12, field: 16, card: 24, sheet: 28, pill: 999 };
 
-export const SIZE = {
-  target: 48,
-  button: 56,
-  tabBar: 58,
-  column: 480,
-  shortScreen: 700,
-  minWidthForIcons: 220,
-};
+export const SIZE = { target: 48, button: 56, tabBar: 58, column: 480, shortScreen: 700 };
 
 // Each weight is a family of its own, since Android does not pick a loaded font by `fontWeight`.
 export const FONT = {

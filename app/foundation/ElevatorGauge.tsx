@@ -64,8 +64,9 @@ const useStyles = themedStyles((palette) => ({
   },
   fill: { backgroundColor: palette.gauge },
   floor: {
-    width: 44,
-    height: 44,
+    flex: 1,
+    maxHeight: 44,
+    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: CORNER.pill,

@@ -16,7 +16,11 @@ type Props = Emblem & {
 
 /** An optional detail about her, which she can change or clear. */
 export function DetailRow({ pref, value, ...row }: Props): ReactElement {
-  const { setPrefs } = useStore();
+  const { drafts, setPrefs } = useStore();
+  const clearValue = (): void => {
+    drafts.delete(pref);
+    setPrefs({ [pref]: undefined });
+  };
   return (
     <View style={styles.row}>
       <View style={styles.link}>
@@ -29,7 +33,7 @@ export function DetailRow({ pref, value, ...row }: Props): ReactElement {
             icon="close-circle-outline"
             colour="quiet"
             label={`Clear ${row.label.toLowerCase()}`}
-            onPress={() => setPrefs({ [pref]: undefined })}
+            onPress={clearValue}
           />
         </View>
       )}

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import { CORNER, SPACE } from "@/constants/theme";
 import { type Guide, useCues, useGuide } from "@/lib/hooks/useGuide";
+import { useSessionActive } from "@/lib/hooks/useSurgeControl";
 import { themedStyles, useColumnWidth } from "@/lib/hooks/useTheme";
 import { type PracticePlan, ROUND_NAMES } from "@/lib/rules/practice";
 import type { Stopwatch } from "@/lib/rules/timeline";
@@ -18,6 +19,10 @@ type Props = {
   stopwatch: Stopwatch;
   drawPicture(props: GuidePictureProps): ReactNode;
 };
+
+// The header, cue, round marks and buttons around the picture.
+const CONTROLS_HEIGHT = 330;
+const SURGE_BAR_HEIGHT = 65;
 
 function RoundMarks({ plan, round }: { plan: PracticePlan; round: number }): ReactElement {
   const styles = useStyles();
@@ -40,7 +45,12 @@ export function PracticeGuide({ plan, stopwatch, drawPicture }: Props): ReactEle
   const { height } = useWindowDimensions();
   const guide = useGuide(plan.phases, stopwatch, plan.rounds);
   useCues(guide);
-  const size = Math.min(useColumnWidth() - 3 * SPACE.gutter, height * 0.44);
+  const reservedHeight = CONTROLS_HEIGHT + (useSessionActive() ? SURGE_BAR_HEIGHT : 0);
+  const size = Math.min(
+    useColumnWidth() - 3 * SPACE.gutter,
+    height * 0.44,
+    height - reservedHeight,
+  );
   return (
     <Scroll focusable style={styles.stage}>
       <View style={styles.picture}>{drawPicture({ guide, size })}</View>

@@ -28,12 +28,6 @@ export function useShortScreen(): boolean {
   return useWindowDimensions().height < SIZE.shortScreen;
 }
 
-/** False when the font scale is so large that an icon beside a label would break its words. */
-export function useHasRoomForIcons(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= SIZE.minWidthForIcons;
-}
-
 export function useColumnWidth(): number {
   return Math.min(useWindowDimensions().width, SIZE.column);
 }

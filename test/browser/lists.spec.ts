@@ -23,3 +23,15 @@ test("a log of 3,000 surges mounts only the rows near the viewport", async ({ ap
   await expect(app.getByTestId("surge-row").first()).toBeVisible();
   expect(await app.getByTestId("surge-row").count()).toBeLessThan(30);
 });
+
+test("a new surge scrolls the log back to the top", async ({ app, page }) => {
+  await app.launch("access=full&surges=40");
+  await app.getByTestId("surge-averages").hover();
+  await page.mouse.wheel(0, 800);
+  await expect(app.getByTestId("surge-averages")).not.toBeInViewport();
+
+  await app.recordSurge(50);
+  await app.tapButtons("Close");
+
+  await expect(app.getByTestId("surge-averages")).toBeInViewport();
+});

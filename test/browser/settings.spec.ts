@@ -110,3 +110,13 @@ test("About shows the version, privacy promise, disclaimer and credits", async (
     "With thanks",
   ]);
 });
+
+test("clearing a detail also discards its unsaved draft", async ({ app }) => {
+  await app.relaunch("sample");
+  await app.tapButtons("Settings", /^Care team/);
+  await app.getTextbox("Care team’s number").fill("020 79");
+
+  await app.tapButtons("Close", "Clear care team’s number", /^Care team/);
+
+  await expect(app.getTextbox("Care team’s number")).toHaveValue("");
+});

@@ -38,6 +38,12 @@ test("the live timer counts from the start of the last surge", async ({ app }) =
   await expect(app.page.getByRole("timer")).toHaveText("3:07");
 });
 
+test("clock times follow the 24-hour setting", async ({ app }) => {
+  await app.launch("access=free&surges=1&hours=24", parseLocalTime("2027-03-05T21:08:00"));
+
+  await expectNewestSurges(app, ["1 | 21:05 | 1:00 | –"]);
+});
+
 test("the tracker shows the care team footer", async ({ app }) => {
   await app.launch("access=free&surges=40");
 

@@ -56,7 +56,13 @@ export function Rhythm({
       </Svg>
       <View style={styles.edges}>
         {[from, to].map(({ label }, index) => (
-          <Text key={index} variant="caption" colour="quiet" style={styles.edge}>
+          <Text
+            key={index}
+            variant="caption"
+            colour="quiet"
+            maxFontSizeMultiplier={1.2}
+            style={styles.edge}
+          >
             {label}
           </Text>
         ))}

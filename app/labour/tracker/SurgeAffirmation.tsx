@@ -57,13 +57,13 @@ export function SurgeAffirmation({ startAt, surgesBefore }: Props): ReactElement
   const text = texts[turn % texts.length];
   const inFront = useInFront();
   return (
-    <View style={styles.place}>
+    <View style={styles.container}>
       {inFront && text && <Fading key={turn} text={text} beganAt={startAt + turn * TURN} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Takes all the spare room, so that the circle stays put as the words change length.
-  place: { flexGrow: 1, justifyContent: "center" },
+  // `flexGrow` keeps the circle in a fixed position as the text length changes.
+  container: { flexGrow: 1, alignSelf: "center", justifyContent: "center", maxWidth: 300 },
 });

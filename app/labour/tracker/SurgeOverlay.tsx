@@ -26,7 +26,7 @@ function Breath({ startAt, size }: { startAt: number; size: number }): ReactElem
   return (
     <View style={styles.breath}>
       <BreathingCircle guide={guide} size={size} />
-      <Text colour="soft" centred>
+      <Text colour="soft" centred maxFontSizeMultiplier={1.4}>
         {guide.phase.cue}
       </Text>
     </View>
@@ -55,7 +55,7 @@ export function SurgeOverlay({ surge, surgesBefore, covered }: Props): ReactElem
           icon="chevron-down"
           onPress={dismiss}
         />
-        <RunningTime since={surge.startAt} variant="stat" />
+        <RunningTime since={surge.startAt} variant="stat" maxFontSizeMultiplier={1.4} />
         <SoundButton />
       </HeaderRow>
       <Scroll focusable style={styles.stage}>

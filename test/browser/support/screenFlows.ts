@@ -45,6 +45,8 @@ export const SCREEN_FLOWS: Record<string, ScreenFlow> = {
     await onScreen("none-of-her-own");
     await app.selectTab("Foundation");
     await onScreen("foundation");
+    await app.tapButtons(/^Slow Kegels/, "Start");
+    await onScreen("practice-with-surge-bar");
   },
 
   async surge(app, onScreen) {
