@@ -35,6 +35,7 @@ Lasting about: 55 s
 Start to start, about: 7 min
 Called the midwife: 00:02
 Waters broke: 23:48 yesterday
+Leaning on the ball: 23:45 yesterday
 
 Newest first. Gaps run start to start.
 
