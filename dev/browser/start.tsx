@@ -1,4 +1,5 @@
 import { Root } from "@/app/Root";
+import { DeferredMount } from "@/components/DeferredMount";
 import { type Clock, phoneClock } from "@/lib/device/clock";
 import { createValue } from "@/lib/state/value";
 import { registerRootComponent } from "expo";
@@ -6,6 +7,7 @@ import type { ReactElement } from "react";
 
 import { createBrowserBilling } from "./billing";
 import { BrowserDatePicker } from "./BrowserDatePicker";
+import { PicturePreloader } from "./PicturePreloader";
 import { browserSecureStorage } from "./secureStorage";
 import { applyDataOptions } from "./seed";
 import { SharedText } from "./SharedText";
@@ -37,6 +39,9 @@ export async function startInBrowser(): Promise<void> {
       share={async (text) => shared$.set(text)}
       DatePicker={BrowserDatePicker}
     >
+      <DeferredMount>
+        <PicturePreloader />
+      </DeferredMount>
       <SharedText text$={shared$} />
     </Root>
   ));

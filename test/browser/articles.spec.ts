@@ -16,9 +16,10 @@ test("exactly 2 of the 12 articles are free", async ({ app }) => {
   ]);
 });
 
-// The `app` fixture fails this test on any cross-origin request.
-test("every article opens with its own bundled image", async ({ app }) => {
+test("every article opens with its own image while offline", async ({ app, context }) => {
   await app.launch("access=full");
+  await app.page.waitForLoadState("networkidle");
+  await context.setOffline(true);
   await app.selectTab("Foundation");
   await expect(app.getButton(UNLOCKED_ARTICLE)).toHaveCount(12);
   const cardTexts = await readRowTexts(app.getButton(UNLOCKED_ARTICLE));
