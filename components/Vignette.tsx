@@ -9,14 +9,14 @@ import { RoundPicture } from "./Picture";
 import { Scroll } from "./Scroll";
 import { Text } from "./Text";
 
-type Props = { picture: PictureSet; title: string; sentence: string };
+type Props = { picture: PictureSet; title: string; sentence: string; headingLevel?: 1 | 2 };
 
 /** A centred picture, title and sentence: the top of an empty state or a closing card. */
-export function Vignette({ picture, title, sentence }: Props): ReactElement {
+export function Vignette({ picture, title, sentence, headingLevel = 2 }: Props): ReactElement {
   return (
     <View style={styles.vignette}>
       <RoundPicture of={picture} size={useShortScreen() ? 104 : 168} />
-      <Text role="heading" aria-level={2} variant="stat" centred style={styles.title}>
+      <Text role="heading" aria-level={headingLevel} variant="stat" centred style={styles.title}>
         {title}
       </Text>
       <Text colour="soft" centred style={styles.sentence}>

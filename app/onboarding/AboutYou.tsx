@@ -31,6 +31,7 @@ export function AboutYou(): ReactElement {
       <Scroll style={styles.form}>
         <Vignette
           picture={PICTURES.ownWords}
+          headingLevel={1}
           title="A little about you"
           sentence="Both are optional, and you can change them later in Settings."
         />

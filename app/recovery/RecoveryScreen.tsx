@@ -22,6 +22,7 @@ export function RecoveryScreen({ onRetry }: { onRetry(): void }): ReactElement {
       <Scroll>
         <Vignette
           picture={PICTURES.labourWaiting}
+          headingLevel={1}
           title="That screen stumbled"
           sentence={
             timing

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Button, ButtonRow } from "@/components/Button";
 import { Notice } from "@/components/Notice";
+import { RoundButton } from "@/components/RoundButton";
 import { Sheet } from "@/components/Sheet";
 import { WHEN_TO_CALL } from "@/constants/content/articles/when-to-call";
 import { dial } from "@/lib/device/dialler";
@@ -27,28 +28,39 @@ export function CallSheet({ session, show }: SessionProps): ReactElement {
   const shareSummary = useShareSummary();
   const facts = callFacts(session, useWall(SECOND), useFullAccess());
   const typedNumber = usePref("careTeamNumber");
-  // On a short screen the facts come first, so that none is below the fold during a call.
+  // On a short screen the buttons move aside, so that the figures stay above the fold.
   const isShortScreen = useShortScreen();
   const [cannotDial, setCannotDial] = useState(false);
 
-  const call = async (): Promise<void> => {
+  const callCareTeam = async (): Promise<void> => {
     const number = dialString(typedNumber ?? "");
     if (number) setCannotDial(!(await dial(number)));
     else show({ kind: "number" });
   };
+  const handleShare = (): void => shareSummary(session);
 
   return (
-    <Sheet title="For the call" subtitle={pregnancy && `${pregnancyText(pregnancy)} pregnant`}>
-      {isShortScreen && <Facts facts={facts} />}
-      <ButtonRow>
-        <Button inRow look="tinted" icon="call" label="Call" onPress={call} />
-        <Button inRow look="tinted" label="Share Summary" onPress={() => shareSummary(session)} />
-      </ButtonRow>
+    <Sheet
+      title="For the call"
+      subtitle={pregnancy && `${pregnancyText(pregnancy)} pregnant`}
+      headerAction={
+        isShortScreen && (
+          <RoundButton label="Call" icon="call" colour="terracotta" onPress={callCareTeam} />
+        )
+      }
+    >
+      {!isShortScreen && (
+        <ButtonRow>
+          <Button inRow look="tinted" icon="call" label="Call" onPress={callCareTeam} />
+          <Button inRow look="tinted" label="Share Summary" onPress={handleShare} />
+        </ButtonRow>
+      )}
       {cannotDial && (
         <Notice text={`The call didn’t start. Your care team’s number is ${typedNumber}.`} />
       )}
       <View>
-        {!isShortScreen && <Facts facts={facts} />}
+        <Facts facts={facts} />
+        {isShortScreen && <Button look="tinted" label="Share Summary" onPress={handleShare} />}
         <Button
           look="plain"
           icon="book-outline"

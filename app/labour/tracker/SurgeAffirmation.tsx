@@ -15,7 +15,7 @@ import { SECOND } from "@/lib/rules/durations";
 const TURN = 8 * SECOND;
 
 const REGULAR_VARIANTS = { shortText: "affirmation", longText: "cue" } as const;
-const COMPACT_VARIANTS = { shortText: "cue", longText: "small" } as const;
+const COMPACT_VARIANTS = { shortText: "cue", longText: "caption" } as const;
 
 const FADE = {
   animationName: css.keyframes({

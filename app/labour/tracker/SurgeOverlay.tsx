@@ -40,7 +40,7 @@ export function SurgeOverlay({ surge, surgesBefore, covered }: Props): ReactElem
   const { top } = useSafeAreaInsets();
   const fullAccess = useFullAccess();
   const room = useWindowDimensions().height - top - clearance;
-  const size = Math.min(LARGEST_CIRCLE, room * (fullAccess ? 0.46 : 0.62));
+  const size = Math.min(LARGEST_CIRCLE, room * (fullAccess ? 0.44 : 0.62));
   return (
     <View
       aria-hidden={covered}

@@ -175,5 +175,16 @@ export const SCREEN_FLOWS: Record<string, ScreenFlow> = {
     await onScreen("write-failure");
     await app.selectMenuItem("Share Summary");
     await onScreen("shared-summary");
+    await app.tapButtons("Close");
+    // Makes `Icon` throw while rendering, and mutes React's report of that error.
+    await app.page.evaluate(() => {
+      Reflect.deleteProperty(String, "fromCodePoint");
+      console.error = console.debug;
+    });
+    await app.tapButtons("Settings");
+    await app.page.evaluate(() => {
+      String.fromCodePoint = String.fromCharCode;
+    });
+    await onScreen("recovery");
   },
 };
