@@ -16,11 +16,19 @@ async function launchProfileForm(app: AppDriver): Promise<void> {
 /** Playwright's touchscreen can only tap, so this uses the Chrome DevTools Protocol. */
 async function swipeLeft({ page }: AppDriver): Promise<void> {
   const cdpSession = await page.context().newCDPSession(page);
+  // Explicit timestamps fix the velocity. Otherwise machine load can turn the drag into a fling.
+  let timestamp = Date.now() / 1000;
   for (const [index, x] of [350, 300, 200, 100, 50].entries()) {
     const type = index === 0 ? "touchStart" : "touchMove";
-    await cdpSession.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y: 300 }] });
+    const touchPoints = [{ x, y: 300 }];
+    await cdpSession.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp });
+    timestamp += 0.2;
   }
-  await cdpSession.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await cdpSession.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+    timestamp,
+  });
 }
 
 test("Continue steps through the three cards to the profile form", async ({ app }) => {
