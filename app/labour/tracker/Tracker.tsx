@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, startTransition, useDeferredValue, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AnimationPreloader } from "@/components/AnimationPreloader";
@@ -17,11 +17,13 @@ import { TabScreen } from "../../navigation/TabScreen";
 import { SessionLog } from "../log/SessionLog";
 import { MenuButton } from "../sheets/MenuSheet";
 
-/** Follows `session` at low priority, and not at all while the overlay hides the log. */
-function useLogSession(session: LabourSession, isLogHidden: boolean): LabourSession {
+/** Follows `session` in a transition of its own, and not at all while `isPaused`. */
+function useLogSession(session: LabourSession, isPaused: boolean): LabourSession {
   const [logSession, setLogSession] = useState(session);
-  if (!isLogHidden && logSession !== session) setLogSession(session);
-  return useDeferredValue(logSession);
+  useEffect(() => {
+    if (!isPaused) startTransition(() => setLogSession(session));
+  }, [isPaused, session]);
+  return logSession;
 }
 
 export function Tracker({ session }: { session: LabourSession }): ReactElement {
@@ -29,8 +31,9 @@ export function Tracker({ session }: { session: LabourSession }): ReactElement {
     useTrackerCover(session);
   const { bottom, clearance } = useDockLayout();
   const { open, press } = useSurgeControl();
-  const logSession = useLogSession(session, isOverlayVisible);
   const isLogHidden = useDeferredValue(isOverlayVisible);
+  // `isLogHidden` lags by one render, so Surge Detail opens before the log updates.
+  const logSession = useLogSession(session, isOverlayVisible || isLogHidden);
   useStayAwake(true);
 
   return (
