@@ -73,7 +73,11 @@ const timingCommands = [
   defineCommand("carryOn", 2, noInput, ({ state }) => {
     const resumable = resumableSession(state.app.sessions$.get());
     state.app.timing.carryOn();
-    if (resumable) getModelSession(state, resumable.id).state = "active";
+    if (!resumable) return;
+    const resumed = getModelSession(state, resumable.id);
+    resumed.state = "active";
+    // The active session always sorts last.
+    state.sessions = [...state.sessions.filter((session) => session !== resumed), resumed];
   }),
 ];
 
