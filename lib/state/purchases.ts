@@ -10,6 +10,7 @@ import { type Billing, PRODUCT_ID, type Transaction } from "@/lib/rules/billing"
 import { SECOND } from "@/lib/rules/durations";
 
 import type { HerRecord } from "./record";
+import { awaitWithTimeout } from "./storage/timeout";
 import type { Value } from "./value";
 
 export type StoreOutcome =
@@ -47,22 +48,17 @@ export function createPurchases(needs: Needs): Purchases {
     return { kind: granted ? "granted" : "ended", expiresAt: entitlement.expiresAt };
   }
 
-  /** Stops waiting after the timeout but lets the request run, so a late success still counts. */
-  function ask<Answer>(
-    request: (store: Billing) => Promise<Answer>,
-    otherwise: Answer,
-  ): Promise<Answer> {
-    if (!billing) return Promise.resolve(otherwise);
-    return new Promise((resolve) => {
-      const timeout = setTimeout(() => resolve(otherwise), STORE_TIMEOUT);
-      void request(billing)
-        .then(resolve, () => resolve(otherwise))
-        .finally(() => clearTimeout(timeout));
-    });
+  /** Returns `fallback` on an error or timeout. `request` keeps running, so a late success counts. */
+  async function sendStoreRequest<Result>(
+    request: (store: Billing) => Promise<Result>,
+    fallback: Result,
+  ): Promise<Result> {
+    if (!billing) return fallback;
+    return awaitWithTimeout(request(billing), STORE_TIMEOUT).catch(() => fallback);
   }
 
   const consultStore: Purchases["consultStore"] = () =>
-    ask(async (store) => {
+    sendStoreRequest(async (store) => {
       const status = await store.status();
       if (status.kind === "unreachable") return undefined;
       if (status.latest) takeUp(status.latest);
@@ -73,7 +69,7 @@ export function createPurchases(needs: Needs): Purchases {
 
   /** Concurrent calls, as from a reopened Paywall, share one store request. */
   function requestPurchase(): Promise<StoreOutcome> {
-    purchaseInFlight ??= ask(async (store) => {
+    purchaseInFlight ??= sendStoreRequest(async (store) => {
       const result = await store.purchase(PRODUCT_ID);
       if (result.kind === "pending") setPrefs({ approvalAskedAt: clock.now() });
       return result.kind === "purchased" ? takeUp(result) : result;
@@ -86,7 +82,7 @@ export function createPurchases(needs: Needs): Purchases {
   return {
     purchase: requestPurchase,
     restore: () =>
-      ask(async (store) => {
+      sendStoreRequest(async (store) => {
         const latest = await store.restore();
         return latest ? takeUp(latest) : { kind: "nothingToRestore" };
       }, UNREACHABLE),
